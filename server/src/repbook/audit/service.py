@@ -1,0 +1,26 @@
+"""Writing the audit trail."""
+
+from flask import has_request_context, request
+
+from repbook.audit.models import AuditEvent
+from repbook.clock import get_current_time
+from repbook.database import db
+
+
+def add_audit_event(action: str, advisor_id: int | None, **details: object) -> None:
+    """Add an event to the caller's transaction. `details` holds IDs, never client data."""
+    db.session.add(
+        AuditEvent(
+            occurred_at=get_current_time(),
+            action=action,
+            advisor_id=advisor_id,
+            remote_address=request.remote_addr if has_request_context() else None,
+            details=details,
+        )
+    )
+
+
+def commit_audit_event(action: str, advisor_id: int | None, **details: object) -> None:
+    """Record an event that has no transaction of its own, such as a read of client data."""
+    add_audit_event(action, advisor_id, **details)
+    db.session.commit()

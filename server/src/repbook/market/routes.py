@@ -1,0 +1,3 @@
+from repbook.auth.guard import create_advisor_blueprint
+
+blueprint = create_advisor_blueprint("market")

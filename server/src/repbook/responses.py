@@ -1,0 +1,36 @@
+"""JSON responses, with conditional requests."""
+
+from collections.abc import Callable
+from http import HTTPStatus
+from importlib.metadata import version
+
+from flask import Response, request
+from pydantic import BaseModel
+from pydantic_core import to_json
+
+SERVER_VERSION = version("repbook")
+
+
+def create_json_response(body: BaseModel, status: int = HTTPStatus.OK) -> Response:
+    return Response(to_json(body, by_alias=True), status, mimetype="application/json")
+
+
+def create_empty_response() -> Response:
+    return Response(status=HTTPStatus.NO_CONTENT)
+
+
+def create_conditional_response(data_version: str, load_body: Callable[[], BaseModel]) -> Response:
+    """Answer 304 without calling `load_body` when the caller already has `data_version`."""
+    etag = f"{SERVER_VERSION}-{data_version}"
+    if request.if_none_match.contains_weak(etag):
+        response = Response(status=HTTPStatus.NOT_MODIFIED)
+    else:
+        response = create_json_response(load_body())
+    response.set_etag(etag, weak=True)
+    return response
+
+
+def add_security_headers(response: Response) -> Response:
+    response.headers["Cache-Control"] = "no-store"
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    return response
