@@ -1,0 +1,1 @@
+"""The development server: the real application with stand-ins, seed data and test logins."""
