@@ -30,6 +30,15 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_ci",
     )
     op.create_table(
+        "attempt_counters",
+        sa.Column("user_id_digest", sa.BINARY(length=32), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("last_attempt_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("user_id_digest"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_table(
         "audit_events",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("occurred_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -48,7 +57,13 @@ def upgrade() -> None:
         "advisor_sessions",
         sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
         sa.Column("advisor_id", sa.BigInteger(), nullable=False),
+        sa.Column("device_id", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("second_factor_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("last_activity_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("timeout_min", sa.Integer(), nullable=False),
+        sa.Column(
+            "used_refresh_token_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=True
+        ),
         sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("revoked_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.ForeignKeyConstraint(
@@ -61,6 +76,34 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_advisor_sessions_advisor_id"), "advisor_sessions", ["advisor_id"], unique=False
     )
+    op.create_table(
+        "biometric_enrollments",
+        sa.Column("advisor_id", sa.BigInteger(), nullable=False),
+        sa.Column("device_id", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("secret_digest", sa.BINARY(length=32), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["advisor_id"], ["advisors.id"], name=op.f("fk_biometric_enrollments_advisor_id")
+        ),
+        sa.PrimaryKeyConstraint("advisor_id", "device_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_table(
+        "challenges",
+        sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("advisor_id", sa.BigInteger(), nullable=False),
+        sa.Column("session_id", sa.String(length=36, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("code_digest", sa.BINARY(length=32), nullable=True),
+        sa.Column("resend_count", sa.Integer(), nullable=False),
+        sa.Column("issued_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["advisor_id"], ["advisors.id"], name=op.f("fk_challenges_advisor_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_index(op.f("ix_challenges_advisor_id"), "challenges", ["advisor_id"], unique=False)
     op.create_table(
         "clients",
         sa.Column("id", sa.BigInteger(), nullable=False),
@@ -82,6 +125,18 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_ci",
     )
     op.create_index(op.f("ix_clients_advisor_id"), "clients", ["advisor_id"], unique=False)
+    op.create_table(
+        "used_totp_steps",
+        sa.Column("advisor_id", sa.BigInteger(), nullable=False),
+        sa.Column("step", sa.BigInteger(), nullable=False),
+        sa.Column("used_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["advisor_id"], ["advisors.id"], name=op.f("fk_used_totp_steps_advisor_id")
+        ),
+        sa.PrimaryKeyConstraint("advisor_id", "step"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
+    )
     op.create_table(
         "accounts",
         sa.Column("id", sa.BigInteger(), nullable=False),

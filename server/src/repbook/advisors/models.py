@@ -25,3 +25,8 @@ class Advisor(Base):
     disabled_at: Mapped[datetime | None]
     # Incremented by every import that changes this advisor's clients or accounts; the ETag source.
     data_version: Mapped[int] = mapped_column(BigInteger, default=0)
+
+    @property
+    def uses_authenticator(self) -> bool:
+        """Whether codes come from an authenticator app instead of an SMS to `phone`."""
+        return self.encrypted_totp_secret is not None

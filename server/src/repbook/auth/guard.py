@@ -1,20 +1,16 @@
 """Authentication of every request that an advisor makes."""
 
-from http import HTTPStatus
 from typing import cast
 
 from flask import g, request
-from flask_jwt_extended import get_jwt_identity, verify_jwt_in_request
-from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_openapi3.blueprint import APIBlueprint
-from jwt import PyJWTError
 
 from repbook.advisors.models import Advisor
+from repbook.auth.errors import AuthError, AuthErrorCode
 from repbook.auth.models import AdvisorSession
-from repbook.auth.sessions import has_ended
+from repbook.auth.tokens import authenticate_access_token
 from repbook.clock import get_current_time
-from repbook.database import db
-from repbook.errors import ApiError, ErrorBody
+from repbook.errors import ErrorBody
 
 
 def create_advisor_blueprint(name: str) -> APIBlueprint:
@@ -30,18 +26,20 @@ def create_advisor_blueprint(name: str) -> APIBlueprint:
 
 
 def require_active_session() -> None:
-    if request.method == "OPTIONS":
-        return
-    try:
-        verify_jwt_in_request()
-    except (JWTExtendedException, PyJWTError) as error:
-        message = "The bearer token is missing, invalid or expired."
-        raise ApiError(HTTPStatus.UNAUTHORIZED, "invalid_token", message) from error
-    session = db.session.get(AdvisorSession, get_jwt_identity())
-    if session is None or has_ended(session, get_current_time()):
-        raise ApiError(HTTPStatus.UNAUTHORIZED, "session_ended", "The session has ended.")
-    g.advisor_session = session
+    if request.method != "OPTIONS":
+        g.advisor_session = authenticate_access_token(get_bearer_token(), get_current_time())
+
+
+def get_bearer_token() -> str:
+    scheme, _, token = request.headers.get("Authorization", "").partition(" ")
+    if scheme.lower() != "bearer":
+        raise AuthError(AuthErrorCode.INVALID_TOKEN)
+    return token
+
+
+def get_current_session() -> AdvisorSession:
+    return cast(AdvisorSession, g.advisor_session)
 
 
 def get_current_advisor() -> Advisor:
-    return cast(AdvisorSession, g.advisor_session).advisor
+    return get_current_session().advisor
