@@ -8,6 +8,8 @@ from flask import Response, request
 from pydantic import BaseModel
 from pydantic_core import to_json
 
+from repbook.fingerprints import compute_fingerprint
+
 SERVER_VERSION = version("repbook")
 
 
@@ -19,9 +21,14 @@ def create_empty_response() -> Response:
     return Response(status=HTTPStatus.NO_CONTENT)
 
 
-def create_conditional_response(data_version: str, load_body: Callable[[], BaseModel]) -> Response:
-    """Answer 304 without calling `load_body` when the caller already has `data_version`."""
-    etag = f"{SERVER_VERSION}-{data_version}"
+def create_conditional_response(
+    data_version: object, load_body: Callable[[], BaseModel]
+) -> Response:
+    """Answer 304 without calling `load_body` when the caller already has `data_version`.
+
+    `data_version` is any JSON-serializable value that changes whenever the body does.
+    """
+    etag = compute_fingerprint([SERVER_VERSION, data_version])
     if request.if_none_match.contains_weak(etag):
         response = Response(status=HTTPStatus.NOT_MODIFIED)
     else:

@@ -31,3 +31,6 @@ Money = Annotated[Decimal, WithJsonSchema({"type": "string", "examples": ["1234.
 
 Quantity = Annotated[Decimal, PlainSerializer(format_decimal, return_type=str)]
 """A share count or unit price in a response, at its full precision."""
+
+Percent = Annotated[Decimal, WithJsonSchema({"type": "string", "examples": ["-1.25"]})]
+"""A percentage in a response, with two decimal places: "21.00" is 21%."""

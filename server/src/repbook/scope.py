@@ -5,6 +5,7 @@ from typing import TypeVarTuple
 from sqlalchemy import Select, select
 
 from repbook.accounts.models import Account
+from repbook.advisors.models import Advisor
 from repbook.clients.models import Client
 from repbook.database import db
 from repbook.errors import NotFoundError
@@ -30,3 +31,10 @@ def get_scoped_account(advisor_id: int, account_id: int) -> Account:
     if account is None:
         raise NotFoundError("Account")
     return account
+
+
+def get_scope_version(advisor_id: int) -> tuple[int, int]:
+    """Return a value that changes with any imported data that `advisor_id` may see."""
+    # Read again because the signed-in `Advisor` was loaded before the request's snapshot began.
+    statement = select(Advisor.data_version).where(Advisor.id == advisor_id)
+    return advisor_id, db.session.scalars(statement).one()

@@ -1,3 +1,21 @@
-from repbook.auth.guard import create_advisor_blueprint
+"""The alert route."""
 
-blueprint = create_advisor_blueprint("alerts")
+from flask import Response
+
+from repbook.alerts import service
+from repbook.alerts.schemas import AlertList
+from repbook.auth.guard import get_current_advisor
+from repbook.clock import get_current_time, get_eastern_date
+from repbook.consistent_reads import create_client_data_blueprint
+from repbook.context import get_settings
+from repbook.responses import create_json_response
+
+blueprint = create_client_data_blueprint("alerts")
+
+
+@blueprint.get("/alerts", responses={200: AlertList})
+def list_alerts() -> Response:
+    """List the advisor's alerts by kind, most urgent first, then by date and amount, descending."""
+    today = get_eastern_date(get_current_time())
+    alerts = service.list_alerts(get_current_advisor().id, today, get_settings())
+    return create_json_response(alerts)

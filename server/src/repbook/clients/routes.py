@@ -2,20 +2,22 @@
 
 from flask import Response
 
-from repbook.auth.guard import create_advisor_blueprint, get_current_advisor
+from repbook.auth.guard import get_current_advisor
 from repbook.clients import service
 from repbook.clients.schemas import Client, ClientList, ClientPath
+from repbook.consistent_reads import create_client_data_blueprint
 from repbook.responses import create_conditional_response, create_json_response
+from repbook.scope import get_scope_version
 
-blueprint = create_advisor_blueprint("clients")
+blueprint = create_client_data_blueprint("clients")
 
 
 @blueprint.get("/clients", responses={200: ClientList, 304: None})
 def list_clients() -> Response:
     """List the advisor's clients, each with its open accounts."""
-    advisor = get_current_advisor()
+    advisor_id = get_current_advisor().id
     return create_conditional_response(
-        f"{advisor.id}-{advisor.data_version}", lambda: service.list_clients(advisor.id)
+        get_scope_version(advisor_id), lambda: service.list_clients(advisor_id)
     )
 
 

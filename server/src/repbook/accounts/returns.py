@@ -1,0 +1,53 @@
+"""The time-weighted return of an account, net of deposits and withdrawals."""
+
+from bisect import bisect_left
+from collections.abc import Iterable, Mapping
+from datetime import date
+from decimal import Context, Decimal
+from math import prod
+from typing import NamedTuple
+
+from repbook.activity.models import ActivityKind
+from repbook.percentages import convert_to_percent
+
+# Other is included because it may be a flow. Dividends, interest and fees are part of the return.
+FLOW_KINDS = (
+    ActivityKind.DEPOSIT,
+    ActivityKind.WITHDRAWAL,
+    ActivityKind.TRANSFER,
+    ActivityKind.OTHER,
+)
+
+# Fewer digits than the default 28, which discards the rounding error of a year-long product.
+GROWTH_CONTEXT = Context(prec=20)
+
+
+class SettledActivity(NamedTuple):
+    trade_date: date
+    kind: ActivityKind
+    amount: Decimal | None
+
+
+def compute_net_return_percent(
+    closes: Mapping[date, Decimal], activities: Iterable[SettledActivity]
+) -> Decimal | None:
+    """Chain (close + withdrawals) / (previous close + deposits) over `closes`, oldest first.
+
+    A flow belongs to the period that ends at the first close on or after its date. The result is
+    None without a period, with a denominator that is not positive, or with an unknown flow.
+    """
+    dates, values = list(closes), list(closes.values())
+    numerators, denominators = values[1:], values[:-1]
+    for trade_date, kind, amount in activities:
+        period_index = bisect_left(dates, trade_date) - 1
+        if kind not in FLOW_KINDS or not 0 <= period_index < len(numerators):
+            continue
+        if kind is ActivityKind.OTHER or amount is None:
+            return None
+        if amount > 0:
+            denominators[period_index] += amount
+        else:
+            numerators[period_index] -= amount
+    if not denominators or min(denominators) <= 0:
+        return None
+    return convert_to_percent(GROWTH_CONTEXT.divide(prod(numerators), prod(denominators)) - 1)

@@ -1,0 +1,45 @@
+"""Keyset pagination: a cursor holds the sort key of the last row of the previous page."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from http import HTTPStatus
+from typing import Any, NamedTuple, TypeVar
+
+from pydantic import BaseModel, Field, TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import Select
+
+from repbook.errors import ApiError
+from repbook.records import Record, fetch_records
+
+SortKey = TypeVar("SortKey")
+
+
+class PageQuery(BaseModel):
+    cursor: str | None = Field(default=None, description="`nextCursor` of the previous page.")
+    limit: int = Field(default=50, ge=1, le=200)
+
+
+class Page(NamedTuple):
+    records: list[Record]
+    next_cursor: str | None
+
+
+def fetch_page(
+    statement: Select[*tuple[Any, ...]], limit: int, sort_key_names: Sequence[str]
+) -> Page:
+    """Return the first `limit` rows of `statement`, which is ordered by `sort_key_names`."""
+    records = fetch_records(statement.limit(limit + 1))
+    if len(records) <= limit:
+        return Page(records, next_cursor=None)
+    sort_key = [records[limit - 1][name] for name in sort_key_names]
+    return Page(records[:limit], urlsafe_b64encode(to_json(sort_key)).decode())
+
+
+def decode_cursor(cursor: str, sort_key_adapter: TypeAdapter[SortKey]) -> SortKey:
+    """Return the sort key in `cursor`, or raise a 422 if it has another type or encoding."""
+    try:
+        return sort_key_adapter.validate_json(urlsafe_b64decode(cursor), strict=True)
+    except ValueError as error:
+        message = "cursor: Input should be the nextCursor of a previous page of this collection"
+        raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_cursor", message) from error
