@@ -126,6 +126,68 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_clients_advisor_id"), "clients", ["advisor_id"], unique=False)
     op.create_table(
+        "deposits",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("advisor_id", sa.BigInteger(), nullable=False),
+        sa.Column("reference", sa.String(length=13, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("idempotency_key", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("submission_digest", sa.BINARY(length=32), nullable=False),
+        sa.Column("check_amount", sa.Numeric(precision=15, scale=2), nullable=False),
+        sa.Column("check_number", sa.String(length=20), nullable=True),
+        sa.Column("encrypted_micr", sa.VARBINARY(length=255), nullable=True),
+        sa.Column("image_key", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("flags", sa.JSON(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "Submitted",
+                "UnderReview",
+                "Accepted",
+                "Rejected",
+                "Cancelled",
+                name="depositstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reject_reason", sa.String(length=255), nullable=True),
+        sa.Column("captured_lat", sa.Double(), nullable=True),
+        sa.Column("captured_lon", sa.Double(), nullable=True),
+        sa.Column("processing_date", sa.Date(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("front_image_digest", sa.BINARY(length=32), nullable=True),
+        sa.Column("scanned_micr_digest", sa.BINARY(length=32), nullable=True),
+        sa.Column("confirmed_micr_digest", sa.BINARY(length=32), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["advisor_id"], ["advisors.id"], name=op.f("fk_deposits_advisor_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "advisor_id", "idempotency_key", name=op.f("uq_deposits_advisor_id_idempotency_key")
+        ),
+        sa.UniqueConstraint(
+            "confirmed_micr_digest", name=op.f("uq_deposits_confirmed_micr_digest")
+        ),
+        sa.UniqueConstraint("front_image_digest", name=op.f("uq_deposits_front_image_digest")),
+        sa.UniqueConstraint("reference", name=op.f("uq_deposits_reference")),
+        sa.UniqueConstraint("scanned_micr_digest", name=op.f("uq_deposits_scanned_micr_digest")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_index(
+        op.f("ix_deposits_advisor_id_created_at"),
+        "deposits",
+        ["advisor_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_deposits_created_at"), "deposits", ["created_at"], unique=False)
+    op.create_index(op.f("ix_deposits_image_key"), "deposits", ["image_key"], unique=False)
+    op.create_index(
+        op.f("ix_deposits_status_created_at"), "deposits", ["status", "created_at"], unique=False
+    )
+    op.create_table(
         "used_totp_steps",
         sa.Column("advisor_id", sa.BigInteger(), nullable=False),
         sa.Column("step", sa.BigInteger(), nullable=False),
@@ -190,6 +252,91 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_ci",
     )
     op.create_index(op.f("ix_accounts_client_id"), "accounts", ["client_id"], unique=False)
+    op.create_table(
+        "deposit_allocations",
+        sa.Column("deposit_id", sa.BigInteger(), nullable=False),
+        sa.Column("row_index", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("account_id", sa.BigInteger(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=15, scale=2), nullable=False),
+        sa.Column(
+            "contribution_type",
+            sa.Enum(
+                "Contribution",
+                "Rollover",
+                "Transfer",
+                name="contributiontype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("tax_year", sa.Integer(), nullable=True),
+        sa.Column("client_name", sa.String(length=200), nullable=False),
+        sa.Column(
+            "registration",
+            sa.Enum(
+                "Individual",
+                "Joint",
+                "IRA",
+                "Roth",
+                "Trust",
+                name="registration",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("number_last4", sa.String(length=4), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["deposit_id"], ["deposits.id"], name=op.f("fk_deposit_allocations_deposit_id")
+        ),
+        sa.PrimaryKeyConstraint("deposit_id", "row_index"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_table(
+        "deposit_events",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("deposit_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "Submitted",
+                "UnderReview",
+                "Accepted",
+                "Rejected",
+                "Cancelled",
+                name="depositstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("occurred_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("is_socket_pending", sa.Boolean(), nullable=False),
+        sa.Column("is_mail_pending", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["deposit_id"], ["deposits.id"], name=op.f("fk_deposit_events_deposit_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_index(
+        op.f("ix_deposit_events_deposit_id"), "deposit_events", ["deposit_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_deposit_events_is_mail_pending"),
+        "deposit_events",
+        ["is_mail_pending"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_deposit_events_is_socket_pending"),
+        "deposit_events",
+        ["is_socket_pending"],
+        unique=False,
+    )
     op.create_table(
         "activities",
         sa.Column("id", sa.BigInteger(), nullable=False),
