@@ -1,9 +1,10 @@
 """Maps RSS and Atom documents to plain-text news items."""
 
 import hashlib
+import re
 from calendar import timegm
 from collections.abc import Iterable
-from datetime import UTC, datetime
+from datetime import MAXYEAR, UTC, datetime
 from html.parser import HTMLParser
 from io import BytesIO
 from typing import Annotated
@@ -17,6 +18,7 @@ from repbook.market.schemas import NewsItem
 
 MAX_ITEM_COUNT = 50
 MAX_TEXT_LENGTH = 600
+UNIX_EPOCH_YEAR = 1970
 
 HIDDEN_TAGS = {"script", "style"}
 INLINE_TAGS = {"a", "abbr", "b", "code", "em", "i", "small", "span", "strong", "sub", "sup", "u"}
@@ -81,23 +83,31 @@ def _parse_entry(entry: FeedParserDict, feed_title: str, symbol: str) -> NewsIte
     headline = _extract_text(entry, "title")
     if not headline:
         return None
-    utc_time = entry.get("published_parsed" if "published" in entry else "updated_parsed")
     return NewsItem(
         id=hashlib.sha256(str(url).encode()).hexdigest()[:16],
         headline=headline,
         summary=_extract_text(entry, "summary"),
         source=_extract_text(entry.get("source", {}), "title") or feed_title or url.host,
         url=str(url),
-        published_at=datetime.fromtimestamp(timegm(utc_time), UTC) if utc_time else None,
+        published_at=_parse_publication_time(entry),
         related=symbol or None,
     )
+
+
+def _parse_publication_time(entry: FeedParserDict) -> datetime | None:
+    utc_time = entry.get("published_parsed" if "published" in entry else "updated_parsed")
+    # feedparser passes on placeholder dates such as 0000-00-00.
+    if utc_time is None or not UNIX_EPOCH_YEAR < utc_time.tm_year < MAXYEAR:
+        return None
+    return datetime.fromtimestamp(timegm(utc_time), UTC)
 
 
 def _extract_text(element: FeedParserDict, field_name: str) -> str:
     text: str = element.get(field_name, "")
     if element.get(f"{field_name}_detail", {}).get("type") != "text/plain":
         extractor = TextExtractor()
-        extractor.feed(text)
+        # HTMLParser raises on an unknown `<![name]>` section, but skips `<!name]>` as a comment.
+        extractor.feed(re.sub(r"<!\[+", "<!", text))
         extractor.close()
         text = "".join(extractor.parts)
     text = " ".join(text.split())
