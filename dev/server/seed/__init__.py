@@ -1,0 +1,1 @@
+"""Fictional advisors, clients and deposits, dated relative to today."""
