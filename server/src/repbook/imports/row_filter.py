@@ -1,0 +1,92 @@
+"""Telling a table's data rows from the totals, notes and malformed rows among them."""
+
+import re
+from collections.abc import Iterable, Iterator
+
+from repbook.imports.columns import NULL_MARKERS
+from repbook.imports.header import Header
+from repbook.imports.report import ErrorLog, FileReport, InputError
+
+NumberedRow = tuple[int, list[str]]
+
+_TOTAL_LABEL = re.compile(
+    r"(?:(?:account|grand|portfolio|positions|transactions) |sub-?)?totals?:?", re.IGNORECASE
+)
+# Two or more words, the first without a digit, which rules out identifiers and dates.
+_PROSE = re.compile(r"[^\d\s]+\s+\S")
+_SPLIT_AMOUNT = re.compile(r"(?:^|,)[-+($]*\d{1,3},\d{3}\.\d\d\)?(?:,|$)")
+
+
+class RowFilter:
+    def __init__(self, header: Header, report: FileReport, error_log: ErrorLog) -> None:
+        self._header = header
+        self._report = report
+        self._error_log = error_log
+        self._min_cell_count = max(header.indexes_by_column.values()) + 1
+        self._has_trailing_delimiter: bool | None = None
+
+    def select_data_rows(self, rows: Iterable[NumberedRow]) -> Iterator[NumberedRow]:
+        """Yield the data rows, and report every other non-blank row as a skip or an error."""
+        note_line_number = None
+        for line_number, cells in rows:
+            first_value = next(filter(None, cells), None)
+            if first_value is None:
+                continue
+            if cells == self._header.cells:
+                self._report.skips_by_reason["repeated header"].add_line(line_number)
+            elif is_total_label(first_value):
+                self._report.skips_by_reason["total row"].add_line(line_number)
+            elif _PROSE.match(cells[0]) and self._is_note(cells):
+                self._report.skips_by_reason["text below the table"].add_line(line_number)
+                note_line_number = note_line_number or line_number
+            else:
+                if note_line_number:
+                    # It may be the title of another account's section.
+                    self._add_error(note_line_number, "text interrupts the table; remove the line")
+                    note_line_number = None
+                if self._is_aligned(cells):
+                    yield line_number, cells
+                else:
+                    self._add_error(line_number, self._describe_misalignment(cells))
+
+    def _is_note(self, cells: list[str]) -> bool:
+        """Return whether the row is one text, which unquoted delimiters may have split."""
+        values = [cell for cell in cells[1:] if cell]
+        return not values or (
+            len(values) + 1 < self._min_cell_count
+            and all(value[0].isalpha() for value in values)
+            and not NULL_MARKERS.intersection(cells[: len(values) + 1])
+            and values[-1].endswith(".")
+        )
+
+    def _is_aligned(self, cells: list[str]) -> bool:
+        """Return whether each cell is certainly under its own header."""
+        extra_cells = cells[len(self._header.cells) :]
+        if len(cells) < self._min_cell_count or any(extra_cells):
+            return False
+        # An empty extra cell is a trailing delimiter only if every row has one. Otherwise an
+        # unquoted delimiter has shifted an empty last cell.
+        if extra_cells and _SPLIT_AMOUNT.search(self._header.delimiter.join(cells)):
+            return False
+        if self._has_trailing_delimiter is None:
+            self._has_trailing_delimiter = bool(extra_cells)
+        return self._has_trailing_delimiter == bool(extra_cells)
+
+    def _describe_misalignment(self, cells: list[str]) -> str:
+        header_cell_count = len(self._header.cells)
+        comparison = (
+            "the first row has more"
+            if len(cells) == header_cell_count
+            else f"the header has {header_cell_count}"
+        )
+        return (
+            f"the row has {len(cells)} cells, but {comparison}; give each row one cell per column "
+            f"and quote values that contain {self._header.delimiter!r}"
+        )
+
+    def _add_error(self, line_number: int, message: str) -> None:
+        self._error_log.add_error(InputError(self._report.path, message, line_number))
+
+
+def is_total_label(text: str) -> bool:
+    return _TOTAL_LABEL.fullmatch(text) is not None
