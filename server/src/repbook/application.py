@@ -15,6 +15,8 @@ from repbook.encryption import Cipher
 from repbook.errors import register_error_handlers
 from repbook.extensions import compress, jwt, limiter, mail, migrate
 from repbook.imports.commands import import_group
+from repbook.json_provider import StrictJsonProvider
+from repbook.logs import init_logging
 from repbook.notifications.sockets import init_sockets
 from repbook.openapi import create_api
 from repbook.responses import add_security_headers
@@ -26,15 +28,20 @@ COMMAND_GROUPS = (advisors_group, api_keys_group, audit_group, deposits_group, i
 
 # Routes that take images raise this limit for their own request.
 MAX_BODY_BYTE_COUNT = 64 * 1024
+RATE_LIMIT_STORAGE_TIMEOUT_SECONDS = 1
+# Between hosts: one must accept a token that another, whose clock is ahead, has just issued.
+MAX_CLOCK_SKEW_SECONDS = 60
 
 
 def create_app(settings: Settings, dependencies: Dependencies) -> Flask:
     app = create_api()
+    app.json = StrictJsonProvider(app)
     app.config.update(_build_flask_config(settings, dependencies))
     app.extensions["repbook.settings"] = settings
     app.extensions["repbook.dependencies"] = dependencies
     app.extensions["repbook.cipher"] = Cipher(settings.data_encryption_key.get_secret_value())
 
+    init_logging(app)  # First, so that a request has its ID before any hook can refuse it.
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     compress.init_app(app)
@@ -58,6 +65,7 @@ def _build_flask_config(settings: Settings, dependencies: Dependencies) -> dict[
     return {
         "COMPRESS_ALGORITHM": ["gzip"],
         "COMPRESS_LEVEL": 3,
+        "JWT_DECODE_LEEWAY": MAX_CLOCK_SKEW_SECONDS,
         "JWT_SECRET_KEY": settings.jwt_secret_key.get_secret_value(),
         "MAIL_DEFAULT_SENDER": settings.mail_default_sender,
         "MAIL_PASSWORD": settings.mail_password and settings.mail_password.get_secret_value(),
@@ -67,6 +75,13 @@ def _build_flask_config(settings: Settings, dependencies: Dependencies) -> dict[
         "MAIL_USE_SSL": settings.mail_use_ssl,
         "MAIL_USE_TLS": settings.mail_use_tls,
         "MAX_CONTENT_LENGTH": MAX_BODY_BYTE_COUNT,
+        "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+        "RATELIMIT_STORAGE_OPTIONS": {
+            "socket_connect_timeout": RATE_LIMIT_STORAGE_TIMEOUT_SECONDS,
+            "socket_timeout": RATE_LIMIT_STORAGE_TIMEOUT_SECONDS,
+        },
         "RATELIMIT_STORAGE_URI": dependencies.rate_limit_storage_uri,
+        # The fallback covers only the first of several requests that find Redis down together.
+        "RATELIMIT_SWALLOW_ERRORS": True,
         "SQLALCHEMY_DATABASE_URI": settings.database_url,
     }

@@ -1,14 +1,18 @@
 """API errors, and the one place that turns an exception into a JSON response."""
 
+import time
 from http import HTTPStatus
 from typing import Literal
 
 import structlog
 from flask import Flask, Response
+from flask_limiter import RateLimitExceeded
 from pydantic import ConfigDict, Field, ValidationError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
+from repbook.extensions import limiter
 from repbook.schemas import ApiModel
 
 logger = structlog.get_logger(__name__)
@@ -66,7 +70,16 @@ def handle_http_exception(error: HTTPException) -> Response:
     return response
 
 
-def handle_database_outage(error: OperationalError) -> Response:
+def handle_rate_limit(error: RateLimitExceeded) -> Response:
+    breached_limit = limiter.current_limit
+    retry_after = max(1, breached_limit.reset_at - int(time.time())) if breached_limit else 1
+    message = "Too many requests. Try again shortly."
+    return handle_api_error(
+        ApiError(HTTPStatus.TOO_MANY_REQUESTS, "rate_limited", message, retry_after=retry_after)
+    )
+
+
+def handle_database_outage(error: OperationalError | PoolTimeoutError) -> Response:
     logger.error("database_unavailable", exc_info=error)
     message = "The database is unavailable. Try again."
     return handle_api_error(
@@ -83,5 +96,7 @@ def handle_unexpected_error(error: Exception) -> Response:
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_exception)
+    app.register_error_handler(RateLimitExceeded, handle_rate_limit)
     app.register_error_handler(OperationalError, handle_database_outage)
+    app.register_error_handler(PoolTimeoutError, handle_database_outage)
     app.register_error_handler(Exception, handle_unexpected_error)

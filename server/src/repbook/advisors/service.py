@@ -77,6 +77,7 @@ def unlock_advisor(advisor: Advisor) -> None:
 
 def reset_password(advisor: Advisor, password: str, now: datetime) -> None:
     _set_password(advisor, password)
+    reset_attempts(advisor.user_id)
     _revoke_access(advisor, now, "advisor.password_reset")
 
 
@@ -85,6 +86,7 @@ def reset_second_factor(
 ) -> None:
     _set_second_factor(advisor, phone, totp_secret)
     db.session.execute(delete(UsedTotpStep).filter_by(advisor_id=advisor.id))
+    reset_attempts(advisor.user_id)
     _revoke_access(advisor, now, "advisor.mfa_reset")
 
 

@@ -1,11 +1,14 @@
 """The append-only audit table."""
 
 from datetime import datetime
+from typing import NoReturn
 
-from sqlalchemy import JSON, BigInteger, String
+from sqlalchemy import JSON, BigInteger, String, event
 from sqlalchemy.orm import Mapped, mapped_column
 
 from repbook.database import TABLE_OPTIONS, Base, PrimaryKey
+
+MAX_ADDRESS_LENGTH = 45
 
 
 class AuditEvent(Base):
@@ -17,5 +20,11 @@ class AuditEvent(Base):
     action: Mapped[str] = mapped_column(String(64))
     # No foreign key: its shared lock would make audited reads wait for a running import.
     advisor_id: Mapped[int | None] = mapped_column(BigInteger)
-    remote_address: Mapped[str | None] = mapped_column(String(45))
+    remote_address: Mapped[str | None] = mapped_column(String(MAX_ADDRESS_LENGTH))
     details: Mapped[dict[str, object]] = mapped_column(JSON)
+
+
+@event.listens_for(AuditEvent, "before_update")
+@event.listens_for(AuditEvent, "before_delete")
+def refuse_change(_mapper: object, _connection: object, target: AuditEvent) -> NoReturn:
+    raise RuntimeError(f"audit_events is append-only: event {target.id} cannot change")

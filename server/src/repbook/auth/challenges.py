@@ -11,7 +11,7 @@ from repbook.advisors.models import Advisor
 from repbook.audit.service import add_audit_event
 from repbook.auth.errors import AuthError, AuthErrorCode
 from repbook.auth.models import Challenge
-from repbook.auth.sms import send_code
+from repbook.auth.sms import enforce_sms_rate_limit, send_code
 from repbook.auth.totp import consume_totp_code
 from repbook.context import get_cipher
 from repbook.database import db
@@ -27,8 +27,11 @@ def issue_challenge(advisor: Advisor, now: datetime, session_id: str | None = No
     challenge = Challenge(
         id=str(uuid4()), advisor=advisor, session_id=session_id, resend_count=0, issued_at=now
     )
-    code = None if advisor.uses_authenticator else _generate_code()
-    challenge.code_digest = None if code is None else _compute_digest(challenge, code)
+    code = None
+    if not advisor.uses_authenticator:
+        enforce_sms_rate_limit(advisor)
+        code = _generate_code()
+        challenge.code_digest = _compute_digest(challenge, code)
     db.session.add(challenge)
     add_audit_event("auth.challenge_issued", advisor.id, is_step_up=session_id is not None)
     db.session.commit()
@@ -57,6 +60,7 @@ def replace_code(challenge: Challenge, now: datetime) -> None:
     remaining_seconds = RESEND_COOLDOWN_SECONDS - (now - challenge.issued_at).total_seconds()
     if remaining_seconds > 0:
         raise AuthError(AuthErrorCode.RESEND_TOO_SOON, ceil(remaining_seconds))
+    enforce_sms_rate_limit(challenge.advisor)
 
     code = _generate_code()
     replacement = db.session.connection().execute(

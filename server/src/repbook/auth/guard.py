@@ -28,6 +28,7 @@ def create_advisor_blueprint(name: str) -> APIBlueprint:
 def require_active_session() -> None:
     if request.method != "OPTIONS":
         g.advisor_session = authenticate_access_token(get_bearer_token(), get_current_time())
+        g.advisor_id = g.advisor_session.advisor_id  # For the request log.
 
 
 def get_bearer_token() -> str:

@@ -25,10 +25,11 @@ from repbook.responses import create_empty_response, create_json_response
 sign_in_blueprint = APIBlueprint(
     "sign_in", __name__, abp_responses={401: ErrorBody, 423: ErrorBody, 429: ErrorBody}
 )
-limiter.limit(lambda: get_settings().sign_in_rate_limit, methods=["POST"])(sign_in_blueprint)
+limit_by_address = limiter.limit(lambda: get_settings().sign_in_rate_limit)
 
 
 @sign_in_blueprint.post("/auth/login", responses={200: Challenge})
+@limit_by_address
 def start_sign_in(body: LoginRequest) -> Response:
     """Check a user ID and password, and ask for the second factor."""
     challenge = service.start_sign_in(body.user_id, body.password, get_current_time())
@@ -36,12 +37,14 @@ def start_sign_in(body: LoginRequest) -> Response:
 
 
 @sign_in_blueprint.post("/auth/resend", responses={200: Challenge, 409: ErrorBody})
+@limit_by_address
 def resend_code(body: ChallengeRequest) -> Response:
     """Replace the SMS code of a sign-in or step-up challenge."""
     return create_json_response(service.resend_code(body.challenge_id, get_current_time()))
 
 
 @sign_in_blueprint.post("/auth/verify", responses={200: SignInResult})
+@limit_by_address
 def complete_sign_in(body: VerifyRequest) -> Response:
     """Check the second factor and start a session."""
     return create_json_response(service.complete_sign_in(body, get_current_time()))

@@ -1,14 +1,27 @@
 """Delivery of codes through the firm's mail-to-SMS gateway."""
 
 import structlog
+from flask import g
 from flask_mail import Message
 
 from repbook.advisors.models import Advisor
 from repbook.audit.service import commit_audit_event
 from repbook.auth.errors import AuthError, AuthErrorCode
 from repbook.context import get_dependencies, get_settings
+from repbook.extensions import limiter
 
 logger = structlog.get_logger(__name__)
+
+_sms_rate_limit = limiter.shared_limit(
+    lambda: get_settings().sms_rate_limit, scope="sms", key_func=lambda: str(g.sms_advisor_id)
+)
+
+
+def enforce_sms_rate_limit(advisor: Advisor) -> None:
+    """Count one message to `advisor`, or raise `RateLimitExceeded`."""
+    g.sms_advisor_id = advisor.id
+    with _sms_rate_limit:
+        pass
 
 
 def send_code(advisor: Advisor, code: str) -> None:

@@ -1,0 +1,132 @@
+import json
+import logging
+from smtplib import SMTPRecipientsRefused
+
+import pytest
+from celery import shared_task
+from pydantic import TypeAdapter
+
+from repbook.logs import create_log_formatter
+from tests.support.factories import create_account, create_client
+from tests.support.sign_in import PASSWORD, AuthClient, create_sms_advisor
+
+NAME = "Ottoline Quillfeather"
+PHONE = "2125550199"
+EMAIL = "ottoline@example.com"
+ACCOUNT_NUMBER = "ZQ918273645"
+IMAGE_BASE64 = "/9j/4AAQSkZJRgABAQ"
+PLANTED_VALUES = (NAME, PHONE, EMAIL, ACCOUNT_NUMBER, IMAGE_BASE64)
+
+
+@pytest.fixture
+def read_logs(app, caplog):
+    """Return a function that parses the lines that the production formatter has rendered."""
+    original_formatter = caplog.handler.formatter
+    caplog.handler.setFormatter(create_log_formatter())
+    yield lambda: [json.loads(line) for line in caplog.text.splitlines()]
+    caplog.handler.setFormatter(original_formatter)
+
+
+@pytest.fixture
+def run_in_request(api, monkeypatch):
+    """Return a function that makes `GET /clients` call `action`."""
+
+    def send_request(action):
+        monkeypatch.setattr("repbook.clients.routes.get_current_advisor", action)
+        return api.get("/clients")
+
+    return send_request
+
+
+def find_leaks(logs, values=PLANTED_VALUES):
+    assert logs
+    return [value for value in values if value in json.dumps(logs)]
+
+
+@shared_task
+def raise_planted_values():
+    raise ValueError(*PLANTED_VALUES)
+
+
+def test_request_line_has_the_request_id_and_the_route_pattern(api, advisor, read_logs):
+    response = api.get("/clients/404")
+
+    [line] = read_logs()
+    assert line["request_id"] == response.headers["X-Request-ID"]
+    assert (line["route"], line["status"]) == ("/clients/<int:client_id>", 404)
+    assert line["advisor_id"] == advisor.id
+
+
+def test_client_data_in_a_response_is_not_logged(api, advisor, read_logs):
+    create_account(create_client(advisor, full_name=NAME, phone=PHONE, email=EMAIL), ACCOUNT_NUMBER)
+
+    assert NAME in api.get("/clients").text
+    assert find_leaks(read_logs()) == []
+
+
+def test_path_query_and_body_are_not_logged(api, read_logs):
+    api.get(f"/accounts/{ACCOUNT_NUMBER}?email={EMAIL}")
+    api.post("/deposits", data={"metadata": NAME, "frontImage": IMAGE_BASE64})
+
+    assert find_leaks(read_logs()) == []
+
+
+def test_credentials_are_not_logged(app, mail_server, read_logs):
+    create_sms_advisor()
+    device = AuthClient(app, mail_server)
+    device.sign_in()
+
+    credentials = (PASSWORD, device.access_token, device.refresh_token, device.enable_biometrics())
+
+    assert find_leaks(read_logs(), credentials) == []
+
+
+def test_exception_is_logged_by_type_and_stack(run_in_request, read_logs):
+    run_in_request(raise_planted_values.run)
+
+    [exception] = read_logs()[0]["exception"]
+    assert exception["type"] == "builtins.ValueError"
+    assert exception["stack"][-1].endswith("in raise_planted_values")
+
+
+def test_exception_message_reaches_neither_log_nor_response(run_in_request, read_logs):
+    response = run_in_request(raise_planted_values.run)
+
+    assert find_leaks([*read_logs(), response.json]) == []
+
+
+def test_duplicate_key_error_is_logged_without_the_key(run_in_request, advisor, read_logs):
+    create_client(advisor, external_id=ACCOUNT_NUMBER)
+
+    run_in_request(lambda: create_client(advisor, external_id=ACCOUNT_NUMBER))
+
+    assert read_logs()[0]["exception"][-1]["errno"] == 1062
+    assert find_leaks(read_logs()) == []
+
+
+def test_validation_error_is_logged_without_its_input(run_in_request, read_logs):
+    run_in_request(lambda: TypeAdapter(int).validate_python(NAME))
+
+    assert find_leaks(read_logs()) == []
+
+
+def test_smtp_error_is_logged_without_the_phone_number(app, mail_server, read_logs):
+    create_sms_advisor(phone=PHONE)
+    mail_server.error = SMTPRecipientsRefused({f"{PHONE}@sms.example.com": (550, b"Unknown")})
+
+    AuthClient(app, mail_server).submit_password()
+
+    assert read_logs()[0]["event"] == "sms_delivery_failed"
+    assert find_leaks(read_logs()) == []
+
+
+def test_celery_task_failure_is_logged_without_its_message(read_logs):
+    raise_planted_values.apply(throw=False)
+
+    assert find_leaks(read_logs()) == []
+
+
+def test_exception_in_a_library_message_is_replaced_by_its_type(read_logs):
+    logging.getLogger("library").warning("Attempt %d failed: %s", 2, ValueError(NAME))
+
+    assert read_logs()[0]["event"] == "Attempt 2 failed: ValueError"
