@@ -30,6 +30,19 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_ci",
     )
     op.create_table(
+        "api_keys",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("name", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("secret_digest", sa.BINARY(length=32), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("revoked_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("name", name=op.f("uq_api_keys_name")),
+        sa.UniqueConstraint("secret_digest", name=op.f("uq_api_keys_secret_digest")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_table(
         "attempt_counters",
         sa.Column("user_id_digest", sa.BINARY(length=32), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),

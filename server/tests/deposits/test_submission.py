@@ -57,7 +57,7 @@ def test_coordinates_are_null_when_omitted(api, account):
 def test_submission_is_audited(api, account):
     reference = post_deposit(api, account).json["reference"]
 
-    event = db.session.scalars(select(AuditEvent).filter_by(action="deposit.submit")).one()
+    event = db.session.scalars(select(AuditEvent).filter_by(action="deposit.submitted")).one()
     assert event.details == {"reference": reference}
 
 

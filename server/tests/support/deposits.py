@@ -7,9 +7,11 @@ from uuid import uuid4
 
 from repbook.clients.models import Client
 from repbook.clock import get_current_time, get_eastern_date
+from repbook.context import get_settings
 from repbook.database import db
 from repbook.deposits.models import Deposit, DepositAllocation, DepositEvent, DepositStatus
 from repbook.deposits.references import generate_reference
+from repbook.deposits.status import change_status
 from tests.support.check_images import create_back_image, create_front_image
 from tests.support.factories import save_row
 
@@ -68,3 +70,11 @@ def post_deposit(api, account, *, key=None, front=None, back=None, **metadata):
 
 def build_allocation(account, amount="500.00", **fields):
     return {"accountId": str(account.id), "amount": amount, **fields}
+
+
+def set_status(deposit_id, status):
+    return change_status(int(deposit_id), DepositStatus(status), get_current_time(), actor="test")
+
+
+def list_stored_files():
+    return [path for path in get_settings().image_storage_directory.rglob("*") if path.is_file()]

@@ -1,5 +1,110 @@
 """The `deposits` commands."""
 
+from datetime import datetime
+from pathlib import Path
+from typing import IO, get_args
+
+import click
 from flask.cli import AppGroup
+from pydantic import ValidationError
+
+from repbook.back_office import service
+from repbook.back_office.blotter import export_blotter
+from repbook.back_office.schemas import BackOfficeQuery, DecisionStatus, DepositDecision
+from repbook.clock import EASTERN, get_current_time
+from repbook.deposits.models import DepositStatus
+from repbook.deposits.queries import get_deposit_row
+from repbook.errors import ApiError
+
+CLI_ACTOR = "cli"
+DATE_TYPE = click.DateTime(["%Y-%m-%d"])
+ROW_FORMAT = "{:<13}  {:<16}  {:<8}  {:>12}  {:<11}  {}"
 
 deposits_group = AppGroup("deposits", help="Review, decide and export check deposits.")
+
+
+@deposits_group.command("list")
+@click.option("--status", type=click.Choice(map(str, DepositStatus)), help="Show only this status.")
+@click.option(
+    "--limit", type=click.IntRange(1, 200), default=50, show_default=True, help="Rows to show."
+)
+def list_deposits(status: str | None, limit: int) -> None:
+    """List the firm's newest deposits with their review flags."""
+    page = service.list_deposits(BackOfficeQuery(status=status, limit=limit), CLI_ACTOR)
+    _echo_row("Reference", "Submitted (ET)", "Rep code", "Amount", "Status", "Flags")
+    for deposit in page.items:
+        _echo_row(
+            deposit.reference,
+            f"{deposit.created_at.astimezone(EASTERN):%Y-%m-%d %H:%M}",
+            deposit.rep_code,
+            f"{deposit.check_amount:,}",
+            deposit.status,
+            " ".join(deposit.flags),
+        )
+    if page.next_cursor:
+        click.echo("Older deposits are not shown. `deposits export` writes them all.", err=True)
+
+
+@deposits_group.command("set-status")
+@click.argument("reference")
+@click.argument("status", type=click.Choice(map(str, get_args(DecisionStatus))))
+@click.option("--reason", help="Why the check is rejected. The advisor reads it in the app.")
+def set_deposit_status(reference: str, status: str, reason: str | None) -> None:
+    """Decide a deposit and notify its advisor.
+
+    A Submitted deposit can take any of the three statuses, and one that is UnderReview can
+    become Accepted or Rejected. Both of those are final. Rejected requires --reason.
+    """
+    try:
+        decision = DepositDecision(status=status, reason=reason)
+    except ValidationError as error:
+        raise click.BadParameter(error.errors()[0]["msg"], param_hint="--reason") from error
+    try:
+        deposit_id = get_deposit_row(service.has_reference(reference)).id
+        deposit = service.decide_deposit(deposit_id, decision, get_current_time(), CLI_ACTOR)
+    except ApiError as error:
+        raise click.ClickException(f"{reference}: {error}") from error
+    click.echo(f"{deposit.reference} is now {deposit.status}.")
+
+
+@deposits_group.command("export")
+@click.option("--from", "from_date", type=DATE_TYPE, help="First Eastern date of submission.")
+@click.option("--to", "to_date", type=DATE_TYPE, help="Last Eastern date of submission.")
+@click.option(
+    "--output",
+    type=click.File("w", encoding="utf-8"),
+    default="-",
+    help="The CSV file. Default: standard output.",
+)
+@click.option(
+    "--images",
+    "image_directory",
+    type=click.Path(file_okay=False, path_type=Path),
+    help="Also write REFERENCE-front.jpg and REFERENCE-back.jpg here, unencrypted.",
+)
+def export_deposits(
+    from_date: datetime | None,
+    to_date: datetime | None,
+    output: IO[str],
+    image_directory: Path | None,
+) -> None:
+    """Write the checks-received blotter as CSV.
+
+    It has one row per allocation, with the full account number and the time of each status.
+    Cancelled and rejected deposits are included.
+    """
+    if from_date and to_date and from_date > to_date:
+        raise click.BadParameter("must not be after --to", param_hint="--from")
+    try:
+        export_blotter(
+            output,
+            from_date.date() if from_date else None,
+            to_date.date() if to_date else None,
+            image_directory,
+        )
+    except OSError as error:
+        raise click.ClickException(f"The export is incomplete: {error}") from error
+
+
+def _echo_row(*cells: str) -> None:
+    click.echo(ROW_FORMAT.format(*cells).rstrip())

@@ -89,8 +89,7 @@ def get_deposit(path: DepositPath) -> Response:
 @blueprint.get("/deposits/<int:deposit_id>/images/<side>", responses={200: JPEG_RESPONSE})
 def get_deposit_image(path: DepositImagePath) -> Response:
     """Read one side of the check, cropped and upright."""
-    deposit = service.get_deposit(get_current_advisor().id, path.deposit_id)
-    jpeg = service.read_deposit_image(deposit, path.side, service.ADVISOR_ACTOR)
+    jpeg = service.read_own_image(get_current_advisor().id, path.deposit_id, path.side)
     return Response(jpeg, mimetype="image/jpeg")
 
 

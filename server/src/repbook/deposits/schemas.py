@@ -10,6 +10,7 @@ from werkzeug.datastructures import FileStorage
 from repbook.accounts.models import Registration
 from repbook.check_images.analysis import ImageWarning, Side
 from repbook.deposits.models import ContributionType, DepositStatus
+from repbook.pagination import PageQuery
 from repbook.schemas import ApiModel, Money, ResourceId
 
 CENT = Decimal("0.01")
@@ -63,13 +64,8 @@ class DepositImagePath(DepositPath):
     side: Side
 
 
-class DepositPageQuery(ApiModel):
-    cursor: str | None = Field(default=None, pattern=r"^[0-9]{1,17}-[0-9]{1,18}$")
-    limit: int = Field(default=50, ge=1, le=200)
-
-
-class DepositQuery(DepositPageQuery):
-    idempotency_key: IdempotencyKey | None = None
+class DepositQuery(PageQuery):
+    idempotency_key: IdempotencyKey | None = Field(None, alias="idempotencyKey")
 
 
 class DepositHeader(BaseModel):

@@ -1,45 +1,67 @@
-"""What an advisor does with their own submitted deposits."""
+"""Reading and cancelling submitted deposits, and cleaning up after failed submissions."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, exists, select
 
 from repbook.audit.service import commit_audit_event
 from repbook.check_images.analysis import Side
 from repbook.database import db
-from repbook.deposits import schemas
-from repbook.deposits.image_storage import read_image
+from repbook.deposits import image_storage, schemas
 from repbook.deposits.models import Deposit, DepositStatus
-from repbook.deposits.queries import load_deposit, load_deposit_page
+from repbook.deposits.queries import get_deposit_row, load_deposit, load_deposit_page
 from repbook.deposits.status import change_status
 
 ADVISOR_ACTOR = "advisor"
+# Far longer than any submission takes, and than any clock difference between hosts.
+MIN_ORPHAN_AGE = timedelta(days=1)
 
 
 def list_deposits(advisor_id: int, query: schemas.DepositQuery) -> schemas.DepositList:
     conditions = [Deposit.advisor_id == advisor_id]
     if query.idempotency_key is not None:
         conditions.append(Deposit.idempotency_key == query.idempotency_key)
-    return load_deposit_page(query, *conditions)
+    page = load_deposit_page(query, *conditions)
+    commit_audit_event("deposits.list", advisor_id, actor=ADVISOR_ACTOR)
+    return page
 
 
 def get_deposit(advisor_id: int, deposit_id: int) -> schemas.Deposit:
-    return load_deposit(Deposit.advisor_id == advisor_id, Deposit.id == deposit_id)
+    deposit = load_deposit(_is_own_deposit(advisor_id, deposit_id))
+    commit_audit_event("deposit.read", advisor_id, reference=deposit.reference, actor=ADVISOR_ACTOR)
+    return deposit
 
 
 def cancel_deposit(advisor_id: int, deposit_id: int, now: datetime) -> schemas.Deposit:
-    deposit = get_deposit(advisor_id, deposit_id)
-    return change_status(int(deposit.id), DepositStatus.CANCELLED, now, actor=ADVISOR_ACTOR)
+    deposit = get_deposit_row(_is_own_deposit(advisor_id, deposit_id))
+    return change_status(deposit.id, DepositStatus.CANCELLED, now, actor=ADVISOR_ACTOR)
 
 
-def read_deposit_image(deposit: schemas.Deposit, side: Side, actor: str) -> bytes:
-    """Return one side's JPEG, and record that `actor` saw it."""
-    image_key = db.session.scalars(select(Deposit.image_key).where(Deposit.id == deposit.id)).one()
+def read_own_image(advisor_id: int, deposit_id: int, side: Side) -> bytes:
+    deposit = get_deposit_row(_is_own_deposit(advisor_id, deposit_id))
+    return read_deposit_image(deposit, side, ADVISOR_ACTOR)
+
+
+def read_deposit_image(deposit: Deposit, side: Side, actor: str) -> bytes:
+    """Return one side's JPEG, and record that `actor` read it."""
     commit_audit_event(
         "deposit.image_read",
-        int(deposit.advisor_id),
+        deposit.advisor_id,
         reference=deposit.reference,
         side=side,
         actor=actor,
     )
-    return read_image(image_key, side)
+    return image_storage.read_image(deposit.image_key, side)
+
+
+def delete_orphan_images(now: datetime) -> None:
+    """Delete the images of submissions that stopped before their row was committed."""
+    for image_key in image_storage.list_pending_image_keys(stored_before=now - MIN_ORPHAN_AGE):
+        if db.session.scalar(select(exists().where(Deposit.image_key == image_key))):
+            image_storage.confirm_pending_images(image_key)
+        else:
+            image_storage.delete_pending_images(image_key)
+
+
+def _is_own_deposit(advisor_id: int, deposit_id: int) -> ColumnElement[bool]:
+    return (Deposit.advisor_id == advisor_id) & (Deposit.id == deposit_id)

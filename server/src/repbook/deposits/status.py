@@ -11,6 +11,7 @@ from repbook.deposits import schemas
 from repbook.deposits.models import Deposit, DepositEvent, DepositStatus
 from repbook.deposits.queries import load_deposit
 from repbook.errors import ApiError
+from repbook.notifications.tasks import enqueue_delivery
 
 PREVIOUS_STATUSES: dict[DepositStatus, list[DepositStatus]] = {
     DepositStatus.SUBMITTED: [],
@@ -48,16 +49,16 @@ def change_status(
         message = f"This deposit is already {current_status.label}."
         raise ApiError(HTTPStatus.CONFLICT, "invalid_status_change", message)
 
-    event = DepositEvent(deposit_id=deposit_id, status=status, occurred_at=now)
-    db.session.add(event)
+    db.session.add(DepositEvent(deposit_id=deposit_id, status=status, occurred_at=now))
     db.session.flush()
     deposit = load_deposit(Deposit.id == deposit_id)
     add_audit_event(
-        "deposit.status_change",
+        "deposit.status_changed",
         int(deposit.advisor_id),
         reference=deposit.reference,
         status=status,
         actor=actor,
     )
     db.session.commit()
+    enqueue_delivery()
     return deposit

@@ -24,6 +24,7 @@ from repbook.deposits.queries import load_deposit
 from repbook.deposits.references import generate_reference
 from repbook.deposits.schedule import get_schedule
 from repbook.errors import ApiError
+from repbook.notifications.tasks import enqueue_delivery
 
 MAX_INSERT_ATTEMPT_COUNT = 5
 
@@ -101,6 +102,7 @@ def _save_deposit(deposit: Deposit) -> SubmissionResult:
         image_storage.delete_pending_images(deposit.image_key)
         return SubmissionResult(replayed, is_replay=True)
     image_storage.confirm_pending_images(deposit.image_key)
+    enqueue_delivery()
     return SubmissionResult(load_deposit(Deposit.id == deposit.id), is_replay=False)
 
 
@@ -123,7 +125,7 @@ def _try_insert(deposit: Deposit) -> bool:
     """Commit `deposit` under a new reference; return False if a unique index is contended."""
     deposit.reference = generate_reference()
     db.session.add(deposit)
-    add_audit_event("deposit.submit", deposit.advisor_id, reference=deposit.reference)
+    add_audit_event("deposit.submitted", deposit.advisor_id, reference=deposit.reference)
     try:
         db.session.commit()
     except DBAPIError as error:
