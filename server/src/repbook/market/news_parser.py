@@ -11,6 +11,7 @@ from typing import Annotated
 
 import feedparser
 from feedparser import FeedParserDict
+from gevent import get_hub, monkey
 from pydantic import AnyUrl, TypeAdapter, UrlConstraints, ValidationError
 
 from repbook.market.feeds import FeedError
@@ -52,10 +53,22 @@ class TextExtractor(HTMLParser):
 
 def parse_news(body: bytes, symbol: str) -> list[NewsItem]:
     """Return the entries of `body` that have a headline and an HTTPS link."""
+    items: list[NewsItem] | None
+    if monkey.is_module_patched("threading"):
+        # A large feed takes about a second of CPU, which in a greenlet would stall the worker.
+        items = get_hub().threadpool.apply(_parse_document, (body, symbol))
+    else:
+        items = _parse_document(body, symbol)
+    if items is None:
+        raise FeedError("body is neither RSS nor Atom")
+    return items
+
+
+def _parse_document(body: bytes, symbol: str) -> list[NewsItem] | None:
     # Given bytes rather than a stream, feedparser first tries to open them as a file name.
     document = feedparser.parse(BytesIO(body), sanitize_html=False, resolve_relative_uris=False)
     if not document.get("version") or (document.bozo and not document.entries):
-        raise FeedError("body is neither RSS nor Atom")
+        return None
     feed_title = _extract_text(document.feed, "title")
     items = (_parse_entry(entry, feed_title, symbol) for entry in document.entries)
     return select_newest_items(item for item in items if item is not None)
