@@ -1,0 +1,5 @@
+import type { ArticleView } from '@/device/article-view';
+
+export function createFakeArticleView(): ArticleView {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { Biometrics } from '@/device/biometrics';
+
+import type { FakeDisk } from './disk';
+
+export function createFakeBiometrics(_disk: FakeDisk): Biometrics {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { CrashReporter } from '@/device/crash-reporter';
+
+export function createFakeCrashReporter(): CrashReporter {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Geolocation } from '@/device/geolocation';
+
+export function createFakeGeolocation(): Geolocation {
+  return null;
+}

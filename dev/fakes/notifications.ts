@@ -1,0 +1,5 @@
+import type { Notifications } from '@/device/notifications';
+
+export function createFakeNotifications(): Notifications {
+  return null;
+}

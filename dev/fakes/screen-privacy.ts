@@ -1,0 +1,5 @@
+import type { ScreenPrivacy } from '@/device/screen-privacy';
+
+export function createFakeScreenPrivacy(): ScreenPrivacy {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { OpenSocket } from '@/device/socket';
+
+export function createFakeSocketOpener(): OpenSocket {
+  return null;
+}

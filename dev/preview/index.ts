@@ -1,0 +1,23 @@
+import { createFakeDependencies, type FakeDependencies } from '@dev/fakes/dependencies';
+import { getAdapter } from 'axios';
+
+import { registerApplication } from '@/register-application';
+
+import { createBrowserDisk } from './browser-disk';
+
+declare global {
+  interface Window {
+    /** The fake phone, for the browser console and Playwright. */
+    device: FakeDependencies;
+    /** Set by Playwright, whose server runs beside the one from `npm run dev`. */
+    previewApiUrl?: string;
+  }
+}
+
+window.device = createFakeDependencies({
+  apiUrl: window.previewApiUrl ?? 'http://127.0.0.1:5050',
+  disk: createBrowserDisk(),
+  httpTransport: getAdapter('xhr'),
+});
+
+registerApplication(window.device);

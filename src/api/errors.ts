@@ -1,0 +1,47 @@
+import { isAxiosError } from 'axios';
+
+import { formatCount } from '@/domain/numbers';
+
+import type { Schemas } from './types';
+
+/**
+ * A failed request. Unlike an `AxiosError` it holds no token or request body, so it is safe to
+ * keep in state. `status` is null, and `code` is "unreachable", when no response arrived.
+ */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+
+  constructor(
+    readonly status: number | null,
+    readonly body: Schemas['ErrorBody'],
+  ) {
+    super(`Request failed with code "${body.code}"`);
+  }
+}
+
+export function toApiError(error: unknown): unknown {
+  if (!isAxiosError<Schemas['ErrorBody'] | undefined>(error)) return error;
+  const { response, message } = error;
+  if (!response) return new ApiError(null, { code: 'unreachable', message });
+  // A proxy in front of the server answers with a body of its own.
+  const body = response.data?.code ? response.data : { code: 'unexpected_response', message };
+  return new ApiError(response.status, body);
+}
+
+export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiError {
+  return error instanceof ApiError && codes.includes(error.body.code);
+}
+
+/** Describes a failure in the advisor's words. */
+export function getErrorMessage(error: unknown): string {
+  if (!(error instanceof ApiError)) return 'Something went wrong. Try again.';
+  if (error.status === null) return 'Can’t reach your firm. Check your connection and try again.';
+  if (error.status >= 500) return 'Your firm’s server had a problem. Try again in a moment.';
+  if (error.status === 429) return `Too many requests. Try again in ${formatRetryDelay(error)}.`;
+  return 'That didn’t go through. Try again.';
+}
+
+/** "15 minutes" */
+export function formatRetryDelay(error: ApiError): string {
+  return formatCount(Math.ceil((error.body.retryAfter ?? 60) / 60), 'minute');
+}

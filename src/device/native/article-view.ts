@@ -1,0 +1,5 @@
+import type { ArticleView } from '../article-view';
+
+export function createNativeArticleView(): ArticleView {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Camera } from '../camera';
+
+export function createNativeCamera(): Camera {
+  return null;
+}

@@ -1,0 +1,9 @@
+import Constants from 'expo-constants';
+
+import type { Dependencies } from '../dependencies';
+
+export function readConfiguration(): Pick<Dependencies, 'apiUrl' | 'appVersion'> {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is not set');
+  return { apiUrl, appVersion: Constants.expoConfig?.version ?? '' };
+}

@@ -1,0 +1,5 @@
+import type { CrashReporter } from '../crash-reporter';
+
+export function createNativeCrashReporter(): CrashReporter {
+  return null;
+}

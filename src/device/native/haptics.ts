@@ -1,0 +1,11 @@
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+
+import type { Haptics } from '../haptics';
+
+export function createNativeHaptics(): Haptics {
+  return {
+    playSelection: () => void selectionAsync(),
+    playSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
+    playError: () => void notificationAsync(NotificationFeedbackType.Error),
+  };
+}

@@ -1,0 +1,5 @@
+import type { ImageEditor } from '../image-editor';
+
+export function createNativeImageEditor(): ImageEditor {
+  return null;
+}

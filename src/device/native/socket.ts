@@ -1,0 +1,5 @@
+import type { OpenSocket } from '../socket';
+
+export function createNativeSocketOpener(): OpenSocket {
+  return null;
+}

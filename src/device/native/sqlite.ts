@@ -1,0 +1,5 @@
+import type { Sqlite } from '../sqlite';
+
+export function createNativeSqlite(): Sqlite {
+  return null;
+}

@@ -1,0 +1,52 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Schemas } from '@/api/types';
+
+import { useAppSelector } from './hooks';
+import type { AppThunk } from './store';
+
+interface SessionState {
+  status: 'signedOut' | 'active';
+  advisor: Schemas['Advisor'] | null;
+  challenge: Schemas['Challenge'] | null;
+}
+
+const initialState: SessionState = { status: 'signedOut', advisor: null, challenge: null };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    setChallenge(state, action: PayloadAction<Schemas['Challenge']>) {
+      state.challenge = action.payload;
+    },
+    activateSession(state, action: PayloadAction<Schemas['Advisor']>) {
+      state.status = 'active';
+      state.advisor = action.payload;
+    },
+  },
+});
+
+export function startSignIn(request: Schemas['LoginRequest']): AppThunk {
+  return async (dispatch, _getState, { api }) => {
+    const { data } = await api.post<Schemas['Challenge']>('/auth/login', request);
+    dispatch(sessionSlice.actions.setChallenge(data));
+  };
+}
+
+export function completeSignIn(code: string): AppThunk {
+  return async (dispatch, getState, { api, cache, credentials, dependencies }) => {
+    const challengeId = getState().session.challenge?.challengeId;
+    const { data } = await api.post<Schemas['SignInResult']>('/auth/verify', { challengeId, code });
+    credentials.tokens = data;
+    await cache.open(await dependencies.cryptography.createKey());
+    dispatch(sessionSlice.actions.activateSession(data.advisor));
+  };
+}
+
+/** The signed-in advisor, for screens under the signed-in layout. */
+export function useAdvisor(): Schemas['Advisor'] {
+  const advisor = useAppSelector((state) => state.session.advisor);
+  if (!advisor) throw new Error('useAdvisor requires a signed-in session');
+  return advisor;
+}

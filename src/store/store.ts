@@ -1,0 +1,46 @@
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { AxiosInstance } from 'axios';
+
+import type { Credentials } from '@/api/client';
+import type { Dependencies } from '@/device/dependencies';
+import type { OfflineCache } from '@/storage/offline-cache';
+
+import { connectivitySlice } from './connectivity';
+import { preferencesSlice } from './preferences';
+import { sessionSlice } from './session';
+
+const reducer = combineSlices(connectivitySlice, preferencesSlice, sessionSlice);
+
+/** The third argument of every thunk. */
+export interface Services {
+  api: AxiosInstance;
+  cache: OfflineCache;
+  credentials: Credentials;
+  dependencies: Dependencies;
+}
+
+export type AppState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<AppState, Services, UnknownAction>;
+export type AppStore = Store<AppState> & { dispatch: AppDispatch };
+export type AppThunk<Result = void> = ThunkAction<
+  Promise<Result>,
+  AppState,
+  Services,
+  UnknownAction
+>;
+
+export function createStore(services: Services): AppStore {
+  return configureStore({
+    reducer,
+    devTools: false,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ thunk: { extraArgument: services } }),
+  });
+}
