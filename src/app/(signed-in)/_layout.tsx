@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { DepositUpdates } from '@/features/deposits/deposit-updates';
+import { QueryProvider } from '@/queries/query-provider';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function SignedInLayout(): ReactElement {
+  return (
+    <QueryProvider>
+      {/* Sheets render here, so that they read queries and unmount when the session locks. */}
+      <Portal.Host>
+        <Stack screenOptions={{ headerShown: false }} />
+      </Portal.Host>
+      <DepositUpdates />
+    </QueryProvider>
+  );
+}

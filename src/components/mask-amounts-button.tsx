@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { updatePreferences } from '@/store/preferences';
+
+import { HeaderButton } from './ui/buttons';
+
+export function MaskAmountsButton(): ReactElement {
+  const dispatch = useAppDispatch();
+  const areAmountsMasked = useAppSelector((state) => state.preferences.areAmountsMasked);
+  return (
+    <HeaderButton
+      icon={areAmountsMasked ? 'eye-off-outline' : 'eye-outline'}
+      label={areAmountsMasked ? 'Show amounts' : 'Hide amounts'}
+      isActive={areAmountsMasked}
+      onPress={() => void dispatch(updatePreferences({ areAmountsMasked: !areAmountsMasked }))}
+    />
+  );
+}

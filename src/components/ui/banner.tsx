@@ -1,0 +1,73 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '@/theme/metrics';
+import { tones, type Tone } from '@/theme/palettes';
+import { useColors } from '@/theme/themes';
+
+import { LinkButton } from './buttons';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  neutral: 'information-outline',
+  primary: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  error: 'alert-circle-outline',
+};
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface BannerProps {
+  tone: Tone;
+  icon?: IconName;
+  title?: string;
+  message?: string | null;
+  action?: Action;
+}
+
+/** Reads `message` aloud to a screen reader whenever it changes. */
+export function useAnnouncement(message: string | null | undefined): void {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}
+
+export function Banner({ tone, icon, title, message, action }: BannerProps): ReactElement {
+  const { foreground, background } = tones[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : null);
+  return (
+    <View style={[styles.banner, { backgroundColor: useColors()[background] }]}>
+      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={foreground} />
+      <View accessible role={isError ? 'alert' : 'status'} style={styles.text}>
+        {title ? (
+          <Text variant="titleSmall" color={foreground}>
+            {title}
+          </Text>
+        ) : null}
+        {message ? (
+          <Text variant={title ? 'bodySmall' : 'bodyMedium'} color={foreground}>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && <LinkButton {...action} color={foreground} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+  },
+  text: { flex: 1, paddingVertical: 10 },
+});

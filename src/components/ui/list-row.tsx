@@ -1,0 +1,132 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { sizes, spacing } from '@/theme/metrics';
+
+import { FigureText } from './amount-text';
+import { Icon } from './icon';
+import { SecondaryText, Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
+
+/** Below this many unscaled points of width, a row's figures no longer fit beside its title. */
+const MIN_TWO_COLUMN_WIDTH = 290;
+
+/** Whether large text leaves too little width for two columns. */
+export function useIsSingleColumn(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_TWO_COLUMN_WIDTH;
+}
+
+interface ListRowProps extends Omit<TouchableProps, 'children'> {
+  title: string;
+  subtitle?: string | null;
+  /** Shown after the subtitle. */
+  badge?: ReactNode;
+  /** Further lines under the subtitle. */
+  children?: ReactNode;
+  leading?: ReactNode;
+  /** Right-aligned figures, which move under the title when text is large. */
+  values?: ReactNode;
+  /** A control that always stays at the end of the row. */
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  badge,
+  children,
+  leading,
+  values,
+  trailing,
+  hasChevron = false,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
+  const content = (
+    <>
+      {leading}
+      <View style={[styles.body, !isSingleColumn && styles.twoColumnBody]}>
+        <View style={[styles.lines, !isSingleColumn && styles.titleColumn]}>
+          <Text
+            variant="titleMedium"
+            color={touchableProps.disabled ? 'onSurfaceVariant' : 'onSurface'}
+            numberOfLines={2}
+          >
+            {title}
+          </Text>
+          {subtitle || badge ? (
+            <View style={styles.subtitleLine}>
+              {subtitle ? <SecondaryText numberOfLines={2}>{subtitle}</SecondaryText> : null}
+              {badge}
+            </View>
+          ) : null}
+          {children}
+        </View>
+        {values && (
+          <View style={[styles.lines, isSingleColumn ? styles.alignStart : styles.alignEnd]}>
+            {values}
+          </View>
+        )}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" size={20} color="onSurfaceVariant" />}
+    </>
+  );
+  if (!touchableProps.onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable {...touchableProps} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+interface DetailRowProps {
+  label: string;
+  /** Plain text, or an element such as `AmountText`. */
+  value: string | ReactElement;
+}
+
+/** A label with its value, read as one item by a screen reader. */
+export function DetailRow({ label, value }: DetailRowProps): ReactElement {
+  return (
+    <View accessible style={styles.detailRow}>
+      <Text color="onSurfaceVariant">{label}</Text>
+      {typeof value === 'string' ? <FigureText style={styles.shrink}>{value}</FigureText> : value}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.row,
+    padding: spacing.md,
+  },
+  body: { flex: 1, gap: spacing.xs },
+  twoColumnBody: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  lines: { gap: 2 },
+  titleColumn: { flex: 1 },
+  alignStart: { alignItems: 'flex-start' },
+  alignEnd: { alignItems: 'flex-end' },
+  subtitleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+  },
+  detailRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 14,
+  },
+  shrink: { flexShrink: 1 },
+});

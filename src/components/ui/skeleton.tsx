@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
+
+import { radii, sizes, spacing } from '@/theme/metrics';
+import { useColors } from '@/theme/themes';
+
+import { ListGroup } from './list-group';
+
+interface SkeletonBlockProps {
+  width: DimensionValue;
+  height: number;
+}
+
+export function SkeletonBlock({ width, height }: SkeletonBlockProps): ReactElement {
+  const backgroundColor = useColors().surfaceVariant;
+  return <View style={[styles.block, { width, height, backgroundColor }]} />;
+}
+
+interface ListSkeletonProps {
+  rowCount: number;
+  hasIcons?: boolean;
+}
+
+/** A loading `ListGroup`. */
+export function ListSkeleton({ rowCount, hasIcons = true }: ListSkeletonProps): ReactElement {
+  return (
+    <View accessible role="progressbar" aria-label="Loading">
+      <ListGroup>
+        {Array.from({ length: rowCount }, (_, index) => (
+          <View key={index} style={styles.row}>
+            {hasIcons && <SkeletonBlock width={sizes.iconTile} height={sizes.iconTile} />}
+            <View style={styles.lines}>
+              <SkeletonBlock width={index % 2 ? '55%' : '70%'} height={14} />
+              <SkeletonBlock width="35%" height={10} />
+            </View>
+            <SkeletonBlock width={72} height={14} />
+          </View>
+        ))}
+      </ListGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { borderRadius: radii.control },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.row,
+    padding: spacing.md,
+  },
+  lines: { flex: 1, gap: spacing.sm },
+});

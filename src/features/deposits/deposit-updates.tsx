@@ -1,0 +1,3 @@
+export function DepositUpdates(): null {
+  return null;
+}
