@@ -1,0 +1,3 @@
+import type { CannedResponses } from '../routes';
+
+export const checkCaptureResponses: CannedResponses = {};

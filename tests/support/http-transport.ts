@@ -1,0 +1,7 @@
+// The React Native build of axios needs XMLHttpRequest, which Jest does not have.
+const nodeAxios = jest.requireActual('axios/dist/node/axios.cjs');
+const sendOverHttp = nodeAxios.getAdapter('http');
+
+export function httpTransport(config) {
+  return sendOverHttp({ ...config, proxy: false });
+}
