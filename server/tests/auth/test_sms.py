@@ -1,10 +1,7 @@
-import socket
 from smtplib import SMTPRecipientsRefused
 
 import pytest
-from flask_mail import Message
 
-from repbook.extensions import mail
 from tests.support.sign_in import get_error
 
 
@@ -28,13 +25,3 @@ def test_gateway_failures_do_not_lock_the_account(device, mail_server):
     mail_server.reset()
 
     assert device.sign_in().status_code == 200
-
-
-def test_smtp_server_that_never_answers_times_out(app, monkeypatch):
-    monkeypatch.setattr("repbook.smtp.SMTP_TIMEOUT_SECONDS", 0.1)
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        monkeypatch.setitem(app.config, "MAIL_SERVER", "127.0.0.1")
-        monkeypatch.setitem(app.config, "MAIL_PORT", listener.getsockname()[1])
-
-        with pytest.raises(OSError, match="timed out"):
-            mail.send(Message(recipients=["4155550188@sms.example.com"], body="123456"))

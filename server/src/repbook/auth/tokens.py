@@ -7,7 +7,7 @@ from flask_jwt_extended import create_refresh_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 from pydantic import BaseModel, Field
-from sqlalchemy import or_, update
+from sqlalchemy import bindparam, or_, select, update
 
 from repbook.audit.service import commit_audit_event
 from repbook.auth.errors import AuthError, AuthErrorCode
@@ -16,6 +16,9 @@ from repbook.auth.sessions import has_ended, is_locked
 from repbook.database import db
 
 TokenType = Literal["access", "refresh"]
+
+# Built once, because every request runs it.
+SELECT_SESSION = select(AdvisorSession).where(AdvisorSession.id == bindparam("session_id"))
 
 
 class TokenClaims(BaseModel):
@@ -47,7 +50,7 @@ def decode_claims(token: str, *accepted_types: TokenType) -> TokenClaims:
 
 def load_session(claims: TokenClaims, now: datetime, *, allow_locked: bool) -> AdvisorSession:
     """Return the session of `claims`, or raise the reason why it cannot be used."""
-    session = db.session.get(AdvisorSession, claims.session_id)
+    session = db.session.scalar(SELECT_SESSION, {"session_id": claims.session_id})
     if session is not None and now >= session.expires_at:
         raise AuthError(AuthErrorCode.SESSION_EXPIRED)
     if session is None or has_ended(session, now):
