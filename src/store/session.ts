@@ -44,6 +44,17 @@ export function completeSignIn(code: string): AppThunk {
   };
 }
 
+/**
+ * Resolves with an access token that the server has just accepted, for a connection that does not
+ * go through the API client. Rejects with an `ApiError` when offline, locked or signed out.
+ */
+export function fetchAccessToken(): AppThunk<string> {
+  return async (_dispatch, _getState, { api }) => {
+    const { config } = await api.get('/me');
+    return String(config.headers.getAuthorization()).replace('Bearer ', '');
+  };
+}
+
 /** The signed-in advisor, for screens under the signed-in layout. */
 export function useAdvisor(): Schemas['Advisor'] {
   const advisor = useAppSelector((state) => state.session.advisor);

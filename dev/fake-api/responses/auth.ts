@@ -30,6 +30,7 @@ export const challenge: Schemas['Challenge'] = {
 
 export const authResponses: CannedResponses = {
   'GET /health': { status: 'ok' },
+  'GET /me': advisor,
   'POST /auth/login': challenge,
   'POST /auth/verify': () => ({
     accessToken: 'access-token-1',
