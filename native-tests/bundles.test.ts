@@ -1,0 +1,67 @@
+/** Checks what `expo export` puts in the release bundles. */
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { after, before, describe, test } from 'node:test';
+
+import testLogins from '../dev/test-logins.json';
+
+const outputDirectory = mkdtempSync(path.join(tmpdir(), 'repbook-export-'));
+
+function readOutput(relativePath) {
+  return readFileSync(path.join(outputDirectory, relativePath));
+}
+
+function getBundlePath(platform) {
+  return JSON.parse(readOutput('metadata.json')).fileMetadata[platform].bundle;
+}
+
+function listSources(platform) {
+  return JSON.parse(readOutput(`${getBundlePath(platform)}.map`)).sources;
+}
+
+before(() => {
+  // The Hermes compiler has no Linux build for Arm.
+  const bytecodeFlags =
+    process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  execFileSync(
+    'npx',
+    ['expo', 'export', '--source-maps', '--output-dir', outputDirectory, ...bytecodeFlags],
+    { env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://repbook.example.com' } },
+  );
+});
+
+after(() => rmSync(outputDirectory, { recursive: true }));
+
+for (const platform of ['ios', 'android']) {
+  describe(`${platform} bundle`, () => {
+    test('contains the native adapters', (context) => {
+      context.diagnostic(`${readOutput(getBundlePath(platform)).length} bytes`);
+
+      assert.ok(listSources(platform).includes('/src/device/native/dependencies.ts'));
+    });
+
+    test('contains no development file or library', () => {
+      const pattern = /^\/(dev|tests|e2e)\/|\/node_modules\/(react-native-web|sql\.js|@noble)\//;
+
+      assert.deepEqual(
+        listSources(platform).filter((source) => pattern.test(source)),
+        [],
+      );
+    });
+
+    test('contains no test login', () => {
+      const bundle = readOutput(getBundlePath(platform));
+      const secrets = Object.values(testLogins.advisors)
+        .flatMap(({ userId, password, totpSecret }) => [userId, password, totpSecret])
+        .concat(testLogins.backOfficeApiKey);
+
+      assert.deepEqual(
+        secrets.filter((secret) => secret && bundle.includes(secret)),
+        [],
+      );
+    });
+  });
+}
