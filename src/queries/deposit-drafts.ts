@@ -1,0 +1,94 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+
+import { useApi } from '@/api/context';
+import { findDeposit, toJpegDataUri } from '@/api/deposit-requests';
+import { useDependencies } from '@/device/dependencies';
+import { isDraftEmpty, type DepositDraft } from '@/domain/deposit-draft';
+import { areImagesExpired, IMAGE_RETENTION_MS } from '@/domain/image-retention';
+import { createDraftStore, type DraftStore } from '@/storage/draft-store';
+import { useAdvisor } from '@/store/session';
+
+import type { DataQuery } from './data-query';
+
+export const DRAFTS_QUERY_KEY = ['deposit-drafts'];
+
+const RETENTION_INTERVAL_MS = 60 * 60 * 1000;
+
+export function useDraftStore(): DraftStore {
+  const dependencies = useDependencies();
+  const advisorId = useAdvisor().id;
+  return useMemo(() => createDraftStore(dependencies, advisorId), [dependencies, advisorId]);
+}
+
+/** The advisor's drafts on this phone, most recently changed first. */
+export function useDepositDrafts(): DataQuery<DepositDraft[]> {
+  const store = useDraftStore();
+  return useQuery({ queryKey: DRAFTS_QUERY_KEY, queryFn: () => store.listDrafts() });
+}
+
+/** Stores a draft, or deletes it once it is empty. */
+export function useSaveDraft(): UseMutationResult<void, Error, DepositDraft> {
+  const store = useDraftStore();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (draft) =>
+      isDraftEmpty(draft) ? store.deleteDraftAndImages(draft.id) : store.saveDraft(draft),
+    // This runs on every keystroke, and a refetch would decrypt every draft.
+    onSuccess: (_result, draft) =>
+      queryClient.setQueryData<DepositDraft[]>(DRAFTS_QUERY_KEY, (drafts) => {
+        if (!drafts) return undefined;
+        const otherDrafts = drafts.filter(({ id }) => id !== draft.id);
+        return isDraftEmpty(draft) ? otherDrafts : [draft, ...otherDrafts];
+      }),
+  });
+}
+
+/** Deletes a draft and its images. Its variable is the draft's id. */
+export function useDiscardDraft(): UseMutationResult<void, Error, string> {
+  const store = useDraftStore();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (draftId) => store.deleteDraftAndImages(draftId),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: DRAFTS_QUERY_KEY }),
+  });
+}
+
+/** A draft's image as a data URI, decrypted in memory only. */
+export function useDraftImageUri(draftId: string, imageId: string): DataQuery<string> {
+  const store = useDraftStore();
+  return useQuery({
+    queryKey: ['draft-image', draftId, imageId],
+    queryFn: async () => toJpegDataUri(await store.readImage(draftId, imageId)),
+    staleTime: Infinity,
+  });
+}
+
+/** While mounted, deletes the images of each deposit whose final status is 30 days old. */
+export function useImageRetention(): void {
+  const api = useApi();
+  const store = useDraftStore();
+  const { fileStore } = useDependencies();
+
+  // A crash during capture leaves an unencrypted photo behind.
+  useEffect(() => void fileStore.clearPhotoCache(), [fileStore]);
+
+  useQuery({
+    queryKey: ['image-retention'],
+    async queryFn() {
+      const now = Date.now();
+      for (const draftId of await store.listClosedDraftIds(now - IMAGE_RETENTION_MS)) {
+        const deposit = await findDeposit(api, draftId);
+        if (!deposit || areImagesExpired(deposit, now)) await store.deleteDraftAndImages(draftId);
+      }
+      return null;
+    },
+    staleTime: RETENTION_INTERVAL_MS,
+    refetchInterval: RETENTION_INTERVAL_MS,
+  });
+}
