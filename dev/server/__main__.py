@@ -1,6 +1,5 @@
 """`python -m dev.server` prepares the development database and serves the API."""
 
-import logging
 import signal
 from contextlib import ExitStack
 from types import FrameType
@@ -30,8 +29,6 @@ def run_server(host: str, port: int, reset: bool, temporary_database: bool) -> N
     """Serve the API and Socket.IO. The port opens once the database is ready."""
     for signal_number in STOP_SIGNALS:
         signal.signal(signal_number, _handle_stop_signal)
-    # Request lines would push the sign-in codes out of view.
-    logging.getLogger("werkzeug").setLevel(logging.WARNING)
 
     with ExitStack() as cleanup:
         database_url = load_database_url()

@@ -1,9 +1,11 @@
 """The real application, with stand-ins for Redis, the Celery worker and SMTP."""
 
 import base64
+import logging
 from typing import Any
 
 import click
+import structlog
 from cachelib import SimpleCache
 from flask import Flask, Response, request
 from flask_cors import CORS
@@ -44,11 +46,12 @@ def create_development_app(database_url: URL, **setting_values: Any) -> Flask:  
     dependencies = Dependencies(
         send_mail=mail_server.send_message,
         cache=SimpleCache(),
-        celery_config={"task_always_eager": True},
+        celery_config={"broker_url": "memory://", "task_always_eager": True},
         rate_limit_storage_uri="memory://",
         socket_message_queue_url=None,
         socket_async_mode="threading",
     )
+    _configure_console_logging()
     app = create_app(settings, dependencies)
     CORS(
         app,
@@ -59,6 +62,17 @@ def create_development_app(database_url: URL, **setting_values: Any) -> Flask:  
     app.add_url_rule("/dev/messages", view_func=mail_server.list_messages)
     app.after_request(_print_authenticator_code)
     return app
+
+
+def _configure_console_logging() -> None:
+    """Print warnings and full tracebacks. Request lines would push sign-in codes out of view."""
+    renderer = structlog.dev.ConsoleRenderer(
+        colors=False, exception_formatter=structlog.dev.plain_traceback
+    )
+    handler = logging.StreamHandler()
+    handler.setLevel(logging.WARNING)
+    handler.setFormatter(structlog.stdlib.ProcessorFormatter(processor=renderer))
+    logging.basicConfig(handlers=[handler])
 
 
 def _print_authenticator_code(response: Response) -> Response:

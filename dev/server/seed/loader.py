@@ -1,17 +1,22 @@
 """Loads the seed data through the services that production uses."""
 
+from datetime import datetime
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import click
 
-from dev.server.logins import ADVISOR_LOGINS
+from dev.server.logins import ADVISOR_LOGINS, BACK_OFFICE_API_KEY
 from dev.server.seed.books import create_clients_by_rep_code
 from dev.server.seed.deposits import create_deposits
 from dev.server.seed.import_files import write_import_files
 from dev.server.seed.market import simulate_market
 from repbook.advisors.service import create_advisor
+from repbook.back_office.api_keys import API_KEY_PURPOSE
+from repbook.back_office.models import ApiKey
 from repbook.clock import get_current_time, get_eastern_date
+from repbook.context import get_cipher
+from repbook.database import db
 from repbook.imports.service import import_directory
 
 
@@ -35,3 +40,11 @@ def seed_database() -> None:
         write_import_files(Path(directory), create_clients_by_rep_code(), market)
         import_directory(Path(directory))
     create_deposits(advisors["main"].id, market.trading_days, now)
+    _store_api_key(now)
+
+
+def _store_api_key(now: datetime) -> None:
+    """Insert the row directly, since the service only issues random secrets."""
+    digest = get_cipher().compute_digest(BACK_OFFICE_API_KEY.encode(), API_KEY_PURPOSE)
+    db.session.add(ApiKey(name="development", secret_digest=digest, created_at=now))
+    db.session.commit()
