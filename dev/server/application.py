@@ -46,7 +46,7 @@ def create_development_app(database_url: URL, **setting_values: Any) -> Flask:  
     dependencies = Dependencies(
         send_mail=mail_server.send_message,
         cache=SimpleCache(),
-        celery_config={"broker_url": "memory://", "task_always_eager": True},
+        celery_config={"broker_url": "memory://localhost", "task_always_eager": True},
         rate_limit_storage_uri="memory://",
         socket_message_queue_url=None,
         socket_async_mode="threading",
