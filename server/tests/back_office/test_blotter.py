@@ -107,3 +107,10 @@ def test_export_is_audited(run_cli):
 
     details = db.session.scalar(select(AuditEvent.details).filter_by(action="deposits.exported"))
     assert details == {"from_date": "2026-03-02", "to_date": None, "includes_images": False}
+
+
+def test_unwritable_output_fails_with_its_cause(run_cli, tmp_path):
+    result = run_cli("deposits", "export", "--output", tmp_path / "missing" / "blotter.csv")
+
+    assert result.exit_code == 1
+    assert "No such file or directory" in result.stderr

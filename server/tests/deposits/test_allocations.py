@@ -69,7 +69,7 @@ def test_amount_at_a_limit_is_accepted(api, account, amount):
 
 @pytest.mark.parametrize(
     "amount",
-    ["0.00", "-5.00", "10.005", "1." + "0" * 40 + "1", "NaN", "1e400", "1,000.00", "", True, None],
+    ["0.00", "-5.00", "10.005", "5_00", "NaN", "5e2", "1,000.00", "", True, None],
 )
 def test_invalid_amount_is_refused(api, account, amount):
     assert get_error(post_amount(api, account, amount)) == (422, "invalid_request")

@@ -1,22 +1,15 @@
 from collections import Counter
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
-from threading import Barrier
 
 from repbook.back_office.api_keys import create_api_key
 from repbook.clock import get_current_time
+from tests.support.concurrency import run_in_parallel
 from tests.support.deposits import create_deposit, list_stored_files, post_deposit
 
 
 def send_in_parallel(requests):
-    barrier = Barrier(len(requests))
-
-    def send_after_barrier(send_request):
-        barrier.wait()
-        return send_request()
-
-    with ThreadPoolExecutor(len(requests)) as executor:
-        return list(executor.map(send_after_barrier, requests))
+    pending_requests = list(requests)
+    return run_in_parallel(lambda: pending_requests.pop()(), len(requests))
 
 
 def count_status_codes(responses):

@@ -24,19 +24,23 @@ class ApiKeyError(ClickException):
 
 def create_api_key(name: str, now: datetime) -> str:
     """Store a new key and return its secret, which cannot be recovered later."""
+    secret = f"repbook_{secrets.token_urlsafe(32)}"
+    store_api_key(name, secret, now)
+    return secret
+
+
+def store_api_key(name: str, secret: str, now: datetime) -> None:
     if not NAME_PATTERN.fullmatch(name):
         raise ApiKeyError(
             f"Name {name!r} must be 1 to 64 letters, digits, dots, hyphens or underscores, "
             "and start with a letter or digit."
         )
-    secret = f"repbook_{secrets.token_urlsafe(32)}"
     db.session.add(ApiKey(name=name, secret_digest=_compute_digest(secret), created_at=now))
     try:
         commit_audit_event("api_key.created", None, name=name)
     except IntegrityError as error:
         db.session.rollback()
         raise ApiKeyError(f"An active or revoked API key is already named {name!r}.") from error
-    return secret
 
 
 def list_api_keys() -> Sequence[ApiKey]:

@@ -2,7 +2,7 @@
 
 from datetime import datetime
 from pathlib import Path
-from typing import IO, get_args
+from typing import get_args
 
 import click
 from flask.cli import AppGroup
@@ -72,7 +72,8 @@ def set_deposit_status(reference: str, status: str, reason: str | None) -> None:
 @click.option("--to", "to_date", type=DATE_TYPE, help="Last Eastern date of submission.")
 @click.option(
     "--output",
-    type=click.File("w", encoding="utf-8"),
+    "output_path",
+    type=click.Path(dir_okay=False, allow_dash=True),
     default="-",
     help="The CSV file. Default: standard output.",
 )
@@ -85,7 +86,7 @@ def set_deposit_status(reference: str, status: str, reason: str | None) -> None:
 def export_deposits(
     from_date: datetime | None,
     to_date: datetime | None,
-    output: IO[str],
+    output_path: str,
     image_directory: Path | None,
 ) -> None:
     """Write the checks-received blotter as CSV.
@@ -96,12 +97,10 @@ def export_deposits(
     if from_date and to_date and from_date > to_date:
         raise click.BadParameter("must not be after --to", param_hint="--from")
     try:
-        export_blotter(
-            output,
-            from_date.date() if from_date else None,
-            to_date.date() if to_date else None,
-            image_directory,
-        )
+        with click.open_file(output_path, "w", encoding="utf-8") as output:
+            export_blotter(
+                output, from_date and from_date.date(), to_date and to_date.date(), image_directory
+            )
     except OSError as error:
         raise click.ClickException(f"The export is incomplete: {error}") from error
 

@@ -1,24 +1,32 @@
 """Runs the image checks on uploads, and reports a refusal as a 422."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
+from concurrent.futures import Executor, Future, ThreadPoolExecutor
+from functools import cache
 from http import HTTPStatus
+from typing import cast
+
+from gevent import monkey, threadpool
 
 from repbook.check_images.analysis import (
     CheckImage,
     Corners,
     ImageRejectedError,
+    Side,
     analyze_check_image,
     require_different_sides,
 )
 from repbook.deposits import schemas
 from repbook.errors import ApiError
 
+# Per process. It bounds the memory that decoded photos take.
+MAX_PARALLEL_IMAGE_COUNT = 2
+
+# A refusal is returned and not raised, because gevent prints whatever a pool thread raises.
+AnalysisOutcome = CheckImage | ImageRejectedError
+
 
 def analyze_side(form: schemas.ImageAnalysisForm) -> schemas.ImageAnalysis:
-    with _translate_rejection():
-        corners = _convert_corners(form.metadata.corners)
-        image = analyze_check_image(form.image, form.metadata.side, corners)
+    image = _wait_for_image(_start_analysis(form.image, form.metadata.side, form.metadata.corners))
     masked_micr = image.micr and schemas.MaskedMicr(
         routing_number=image.micr.routing_number,
         account_last4=image.micr.account_number[-4:],
@@ -28,27 +36,46 @@ def analyze_side(form: schemas.ImageAnalysisForm) -> schemas.ImageAnalysis:
 
 
 def analyze_both_sides(form: schemas.DepositForm) -> tuple[CheckImage, CheckImage]:
-    front_corners = _convert_corners(form.metadata.front_corners)
-    back_corners = _convert_corners(form.metadata.back_corners)
-    with _translate_rejection():
-        front = analyze_check_image(form.front_image, "front", front_corners)
-        back = analyze_check_image(form.back_image, "back", back_corners)
+    front_future = _start_analysis(form.front_image, "front", form.metadata.front_corners)
+    back_future = _start_analysis(form.back_image, "back", form.metadata.back_corners)
+    front, back = _wait_for_image(front_future), _wait_for_image(back_future)
+    try:
         require_different_sides(front, back)
+    except ImageRejectedError as error:
+        raise _convert_rejection(error) from error
     return front, back
 
 
-@contextmanager
-def _translate_rejection() -> Iterator[None]:
-    try:
-        yield
-    except ImageRejectedError as error:
-        raise ApiError(
-            HTTPStatus.UNPROCESSABLE_ENTITY,
-            "image_rejected",
-            error.message,
-            side=error.side,
-            reason=error.reason,
-        ) from error
+@cache
+def _get_executor() -> Executor:
+    """Return a pool of native threads: in a greenlet, image work would stall every request."""
+    if monkey.is_module_patched("threading"):
+        return cast(Executor, threadpool.ThreadPoolExecutor(MAX_PARALLEL_IMAGE_COUNT))
+    return ThreadPoolExecutor(MAX_PARALLEL_IMAGE_COUNT)
+
+
+def _start_analysis(
+    data: bytes, side: Side, corners: list[schemas.CheckCorner] | None
+) -> Future[AnalysisOutcome]:
+    def analyze_image() -> AnalysisOutcome:
+        try:
+            return analyze_check_image(data, side, _convert_corners(corners))
+        except ImageRejectedError as error:
+            return error
+
+    return _get_executor().submit(analyze_image)
+
+
+def _wait_for_image(future: Future[AnalysisOutcome]) -> CheckImage:
+    outcome = future.result()
+    if isinstance(outcome, ImageRejectedError):
+        raise _convert_rejection(outcome)
+    return outcome
+
+
+def _convert_rejection(error: ImageRejectedError) -> ApiError:
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    return ApiError(status, "image_rejected", error.message, side=error.side, reason=error.reason)
 
 
 def _convert_corners(corners: list[schemas.CheckCorner] | None) -> Corners | None:

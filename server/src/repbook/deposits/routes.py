@@ -8,6 +8,7 @@ from pydantic_core import from_json
 from repbook.auth.guard import create_advisor_blueprint, get_current_advisor
 from repbook.check_images.analysis import MAX_IMAGE_BYTE_COUNT
 from repbook.clock import get_current_time
+from repbook.database import db
 from repbook.deposits import service, submission
 from repbook.deposits.image_analysis import analyze_side
 from repbook.deposits.image_storage import translate_storage_errors
@@ -37,6 +38,10 @@ blueprint = create_advisor_blueprint("deposits")
 @blueprint.before_request
 def parse_multipart_body() -> None:
     """Parse an upload before validation does, under the upload limit and with clear errors."""
+    if request.method != "POST":
+        return
+    # Returns the connection that authenticated the request to the pool: an upload can be slow.
+    db.session.commit()
     request.max_content_length = MAX_UPLOAD_BYTE_COUNT
     # Werkzeug writes large parts to temporary files.
     with translate_storage_errors():

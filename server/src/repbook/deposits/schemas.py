@@ -1,10 +1,11 @@
 """Request and response bodies of the deposit routes."""
 
+import re
 from datetime import date, datetime
 from decimal import Decimal
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, BeforeValidator, Field, StrictBytes, WithJsonSchema
+from pydantic import BaseModel, BeforeValidator, Field, StrictBytes, WithJsonSchema
 from werkzeug.datastructures import FileStorage
 
 from repbook.accounts.models import Registration
@@ -13,6 +14,7 @@ from repbook.deposits.models import ContributionType, DepositStatus
 from repbook.pagination import PageQuery
 from repbook.schemas import ApiModel, Money, ResourceId
 
+AMOUNT_PATTERN = r"^[0-9]{1,13}(\.[0-9]{1,2})?$"
 CENT = Decimal("0.01")
 MAX_ALLOCATION_COUNT = 5
 
@@ -20,6 +22,12 @@ JPEG_RESPONSE = {
     "description": "The image.",
     "content": {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}},
 }
+
+
+def parse_amount(value: object) -> Decimal:
+    if not re.fullmatch(AMOUNT_PATTERN, str(value)):
+        raise ValueError('must be digits with at most two decimal places, such as "1234.56"')
+    return Decimal(str(value)).quantize(CENT)
 
 
 def read_upload(value: object) -> object:
@@ -33,9 +41,9 @@ Upload = Annotated[
 ]
 Amount = Annotated[
     Decimal,
-    Field(ge=CENT, max_digits=15, decimal_places=2),
-    AfterValidator(lambda amount: amount.quantize(CENT)),
-    WithJsonSchema({"type": "string", "pattern": r"^\d{1,13}(\.\d{1,2})?$"}),
+    Field(ge=CENT),
+    BeforeValidator(parse_amount),
+    WithJsonSchema({"type": "string", "pattern": AMOUNT_PATTERN}),
 ]
 IdempotencyKey = Annotated[str, Field(pattern=r"^[!-~]{1,64}$")]
 

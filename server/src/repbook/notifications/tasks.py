@@ -9,13 +9,11 @@ from repbook.clock import get_current_time
 from repbook.notifications import service
 
 BROKER_TIMEOUT_SECONDS = 0.5
-# Frees a worker from a mail gateway that accepts the connection and never answers.
-DELIVERY_TIME_LIMIT_SECONDS = 60
 
 logger = structlog.get_logger(__name__)
 
 
-@shared_task(soft_time_limit=DELIVERY_TIME_LIMIT_SECONDS)
+@shared_task
 def deliver_deposit_events() -> None:
     """Runs after each status change, and periodically for whatever an outage left pending."""
     service.emit_pending_events(get_current_time())
