@@ -1,39 +1,36 @@
 """Turns uploaded bytes into pixels, within fixed limits."""
 
 import hashlib
+import struct
 from io import BytesIO
 
-from PIL import Image
-from PIL.JpegImagePlugin import JpegImageFile
-from PIL.PngImagePlugin import PngImageFile
+from PIL import Image, ImageOps, UnidentifiedImageError
 
 from repbook.check_images.rejection import ImageRejectedError, RejectionReason, Side
 
 MAX_IMAGE_BYTE_COUNT = 10 * 1024 * 1024
 MAX_IMAGE_PIXEL_COUNT = 25_000_000
 
+# What Pillow raises for damaged pixel data and for damaged EXIF data.
+DECODING_ERRORS = (OSError, SyntaxError, ValueError, TypeError, AttributeError, struct.error)
 
-def decode_image(data: bytes, side: Side) -> Image.Image:
-    """Decode a JPEG or PNG, refusing an oversized one from its length and header alone."""
+
+def decode_photo(data: bytes, side: Side) -> tuple[Image.Image, bytes]:
+    """Return the RGB photo after its EXIF rotation, and a digest of its pixels before it."""
     if len(data) > MAX_IMAGE_BYTE_COUNT:
         raise ImageRejectedError(side, RejectionReason.TOO_LARGE)
     try:
-        image = _read_header(data, side)
+        # Opening reads only the header.
+        image = Image.open(BytesIO(data), formats=["JPEG", "PNG"])
         if image.width * image.height > MAX_IMAGE_PIXEL_COUNT:
             raise ImageRejectedError(side, RejectionReason.TOO_LARGE)
-        image.load()
-    except (OSError, SyntaxError, ValueError) as error:
+        photo = image.convert("RGB")
+        digest = hashlib.sha256(photo.tobytes()).digest()
+        ImageOps.exif_transpose(photo, in_place=True)
+    except Image.DecompressionBombError as error:
+        raise ImageRejectedError(side, RejectionReason.TOO_LARGE) from error
+    except UnidentifiedImageError as error:
+        raise ImageRejectedError(side, RejectionReason.NOT_AN_IMAGE) from error
+    except DECODING_ERRORS as error:
         raise ImageRejectedError(side, RejectionReason.TRUNCATED) from error
-    return image
-
-
-def _read_header(data: bytes, side: Side) -> Image.Image:
-    if data.startswith(b"\xff\xd8\xff"):
-        return JpegImageFile(BytesIO(data))
-    if data.startswith(b"\x89PNG"):
-        return PngImageFile(BytesIO(data))
-    raise ImageRejectedError(side, RejectionReason.NOT_AN_IMAGE)
-
-
-def compute_pixel_digest(image: Image.Image) -> bytes:
-    return hashlib.sha256(image.tobytes()).digest()
+    return photo, digest

@@ -14,7 +14,8 @@ DASH = "-"
 GRID_WIDTH = 14
 GRID_HEIGHT = 18
 UNIT_INCHES = 0.0065
-PITCH_INCHES = 0.125
+# The distance between characters, in units.
+PITCH = 0.125 / UNIT_INCHES
 
 # fmt: off
 CHARACTER_RECTANGLES = {

@@ -39,7 +39,7 @@ MESSAGE_TEMPLATES = {
     ),
     RejectionReason.BLURRED: "The {side} photo is blurry. Hold the phone steady and retake it.",
     RejectionReason.SAME_SIDE: (
-        "Both photos show the same side. Turn the check over and retake the {side}."
+        "The {side} photo shows the wrong side. Turn the check over and retake it."
     ),
 }
 
