@@ -3,7 +3,7 @@
 import math
 from collections.abc import Iterator
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime, time
 from decimal import Decimal
 from typing import Any
 
@@ -15,7 +15,8 @@ from repbook.activity.statements import is_placed_since
 from repbook.alerts.schemas import Alert, AlertKind
 from repbook.alerts.settings import AlertSettings
 from repbook.clients.models import Client
-from repbook.clock import get_eastern_date
+from repbook.clock import EASTERN, get_eastern_date
+from repbook.deposits.models import Deposit, DepositAllocation, DepositStatus
 from repbook.fingerprints import compute_fingerprint
 from repbook.percentages import convert_to_percent
 from repbook.records import Record, fetch_records
@@ -31,6 +32,32 @@ class RuleContext:
     # Events before this date raise no alert.
     first_date: date
     settings: AlertSettings
+
+
+def find_rejected_deposits(context: RuleContext) -> Iterator[Alert]:
+    """Read only the deposit's own record, because its client may since have been reassigned."""
+    statement = (
+        select(
+            Deposit.id.label("deposit_id"),
+            Deposit.check_amount.label("amount"),
+            Deposit.reject_reason.label("detail"),
+            Deposit.updated_at,
+            DepositAllocation.client_name,
+            DepositAllocation.registration,
+            DepositAllocation.number_last4,
+        )
+        .join_from(Deposit, DepositAllocation)
+        .where(
+            Deposit.advisor_id == context.advisor_id,
+            Deposit.status == DepositStatus.REJECTED,
+            Deposit.updated_at >= datetime.combine(context.first_date, time.min, EASTERN),
+            DepositAllocation.row_index == 0,
+        )
+    )
+    for record in fetch_records(statement):
+        facts = [record["deposit_id"], record["detail"]]
+        rejected_on = get_eastern_date(record["updated_at"])
+        yield _create_alert(AlertKind.REJECTED_DEPOSIT, facts, date=rejected_on, **record)
 
 
 def find_new_restrictions(context: RuleContext) -> Iterator[Alert]:
@@ -122,8 +149,8 @@ def _fetch_with_account(statement: Select[*tuple[Any, ...]], context: RuleContex
 
 
 def _create_alert(kind: AlertKind, facts: list[object], **fields: object) -> Alert:
-    """Return an account's alert whose ID changes only with `facts`."""
-    alert_id = compute_fingerprint([kind, fields["account_id"], facts])
+    """Return an alert whose ID depends only on `kind`, its account and `facts`."""
+    alert_id = compute_fingerprint([kind, fields.get("account_id"), facts])
     return Alert.model_validate({"id": alert_id, "kind": kind, **fields})
 
 

@@ -20,16 +20,20 @@ class AlertKind(StrEnum):
 
 
 class Alert(ApiModel):
-    """The facts of one alert. A field that does not apply to its `kind` is null."""
+    """The facts of one alert. A field that does not apply to its `kind` is null.
+
+    A RejectedDeposit has `depositId` and describes its first account as it was at submission.
+    Every other kind has `clientId` and `accountId`.
+    """
 
     id: str = Field(description="Stable until the alert's facts change.")
     kind: AlertKind
     date: dt.date = Field(description="The date of the event, or of the balance.")
     client_id: ResourceId | None = None
-    client_name: str | None = None
+    client_name: str
     account_id: ResourceId | None = None
-    registration: Registration | None = None
-    number_last4: str | None = None
+    registration: Registration
+    number_last4: str
     deposit_id: ResourceId | None = None
     amount: Money | None = Field(default=None, description="Always positive.")
     percent: Percent | None = Field(default=None, description="HighCash: share of the account.")

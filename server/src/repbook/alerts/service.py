@@ -9,6 +9,7 @@ from repbook.audit.service import commit_audit_event
 
 # Most urgent first.
 RULES = (
+    rules.find_rejected_deposits,
     rules.find_new_restrictions,
     rules.find_rejected_orders,
     rules.find_large_withdrawals,
