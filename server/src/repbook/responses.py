@@ -1,9 +1,10 @@
 """JSON responses, with conditional requests."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from http import HTTPStatus
 from importlib.metadata import version
 
+import orjson
 from flask import Response, request
 from pydantic import BaseModel
 from pydantic_core import to_json
@@ -12,9 +13,16 @@ from repbook.fingerprints import compute_fingerprint
 
 SERVER_VERSION = version("repbook")
 
+# A model, or a typed dictionary whose keys are already the wire names.
+ResponseBody = BaseModel | Mapping[str, object]
 
-def create_json_response(body: BaseModel, status: int = HTTPStatus.OK) -> Response:
-    return Response(to_json(body, by_alias=True), status, mimetype="application/json")
+
+def create_json_response(body: ResponseBody, status: int = HTTPStatus.OK) -> Response:
+    if isinstance(body, BaseModel):
+        content = to_json(body, by_alias=True)
+    else:
+        content = orjson.dumps(body, default=str, option=orjson.OPT_UTC_Z)
+    return Response(content, status, mimetype="application/json")
 
 
 def create_empty_response() -> Response:
@@ -22,7 +30,7 @@ def create_empty_response() -> Response:
 
 
 def create_conditional_response(
-    data_version: object, load_body: Callable[[], BaseModel]
+    data_version: object, load_body: Callable[[], ResponseBody]
 ) -> Response:
     """Answer 304 without calling `load_body` when the caller already has `data_version`.
 

@@ -1,38 +1,56 @@
 """Loading the chart points of accounts, with the start date and net return of each range."""
 
+from bisect import bisect_left
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
+from dataclasses import dataclass, field
 from datetime import date
-from typing import NamedTuple
+from decimal import Decimal
 
 from sqlalchemy import func, select
 
 from repbook.accounts.models import DailyBalance
 from repbook.accounts.ranges import HistoryRange, compute_start_dates
 from repbook.accounts.returns import FLOW_KINDS, SettledActivity, compute_net_return_percent
-from repbook.accounts.schemas import RangeSummary
+from repbook.accounts.schemas import BalancePoint, RangeSummary
 from repbook.activity.models import Activity, ActivityStatus
-from repbook.database import db
-from repbook.records import Record, fetch_grouped_records
+from repbook.records import fetch_tuples
 
 
-class AccountHistory(NamedTuple):
-    points: list[Record]
+@dataclass
+class CloseSeries:
+    """Daily closes as parallel lists, oldest first."""
+
+    dates: list[date] = field(default_factory=list)
+    values: list[Decimal] = field(default_factory=list)
+
+    def slice_from(self, start_date: date) -> "CloseSeries":
+        start_index = bisect_left(self.dates, start_date)
+        return CloseSeries(self.dates[start_index:], self.values[start_index:])
+
+
+@dataclass
+class AccountHistory:
+    account_id: int
+    closes: CloseSeries
     flows: list[SettledActivity]
     start_dates: dict[HistoryRange, date]
 
-    def get_points(self, ranges: Collection[HistoryRange]) -> list[Record]:
+    def list_points(self, *ranges: HistoryRange) -> list[BalancePoint]:
         """Return the points that cover all of `ranges`, oldest first."""
+        account_id = str(self.account_id)
         start_date = min(self.start_dates[history_range] for history_range in ranges)
-        return [point for point in self.points if point["date"] >= start_date]
+        closes = self.closes.slice_from(start_date)
+        return [
+            {"accountId": account_id, "date": close_date, "value": value}
+            for close_date, value in zip(closes.dates, closes.values, strict=True)
+        ]
 
     def summarize_range(self, history_range: HistoryRange) -> RangeSummary:
-        closes = {point["date"]: point["value"] for point in self.get_points([history_range])}
-        return RangeSummary(
-            range=history_range,
-            start_date=self.start_dates[history_range],
-            net_return_pct=compute_net_return_percent(closes, self.flows),
-        )
+        start_date = self.start_dates[history_range]
+        closes = self.closes.slice_from(start_date)
+        net_return = compute_net_return_percent(closes.dates, closes.values, self.flows)
+        return RangeSummary(range=history_range, start_date=start_date, net_return_pct=net_return)
 
 
 def load_histories(account_ids: Sequence[int], today: date) -> dict[int, AccountHistory]:
@@ -42,38 +60,44 @@ def load_histories(account_ids: Sequence[int], today: date) -> dict[int, Account
         for account_id in account_ids
     }
     first_date = min((min(dates.values()) for dates in start_dates.values()), default=today)
-    points = _load_points(account_ids, first_date, today)
+    closes = _load_closes(account_ids, first_date, today)
     flows = _load_flows(account_ids, first_date, today)
     return {
-        account_id: AccountHistory(points[account_id], flows[account_id], start_dates[account_id])
+        account_id: AccountHistory(
+            account_id, closes[account_id], flows[account_id], start_dates[account_id]
+        )
         for account_id in account_ids
     }
 
 
 def _load_last_close_dates(account_ids: Sequence[int], year: int) -> dict[int, date]:
     statement = (
-        select(DailyBalance.account_id, func.max(DailyBalance.date).label("date"))
+        select(DailyBalance.account_id, func.max(DailyBalance.date))
         .where(
             DailyBalance.account_id.in_(account_ids),
             DailyBalance.date.between(date(year, 1, 1), date(year, 12, 31)),
         )
         .group_by(DailyBalance.account_id)
     )
-    return {row.account_id: row.date for row in db.session.execute(statement)}
+    return dict(fetch_tuples(statement))
 
 
-def _load_points(
+def _load_closes(
     account_ids: Sequence[int], first_date: date, last_date: date
-) -> defaultdict[int, list[Record]]:
+) -> defaultdict[int, CloseSeries]:
     statement = (
-        select(DailyBalance.account_id, DailyBalance.date, DailyBalance.total.label("value"))
+        select(DailyBalance.account_id, DailyBalance.date, DailyBalance.total)
         .where(
             DailyBalance.account_id.in_(account_ids),
             DailyBalance.date.between(first_date, last_date),
         )
         .order_by(DailyBalance.account_id, DailyBalance.date)
     )
-    return fetch_grouped_records(statement, "account_id")
+    closes: defaultdict[int, CloseSeries] = defaultdict(CloseSeries)
+    for account_id, close_date, total in fetch_tuples(statement):
+        closes[account_id].dates.append(close_date)
+        closes[account_id].values.append(total)
+    return closes
 
 
 def _load_flows(
@@ -88,6 +112,6 @@ def _load_flows(
         Activity.trade_date.between(first_date, last_date),
     )
     flows = defaultdict(list)
-    for account_id, trade_date, kind, amount in db.session.execute(statement):
+    for account_id, trade_date, kind, amount in fetch_tuples(statement):
         flows[account_id].append(SettledActivity(trade_date, kind, amount))
     return flows

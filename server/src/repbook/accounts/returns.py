@@ -1,7 +1,7 @@
 """The time-weighted return of an account, net of deposits and withdrawals."""
 
 from bisect import bisect_left
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Sequence
 from datetime import date
 from decimal import Context, Decimal
 from math import prod
@@ -29,15 +29,15 @@ class SettledActivity(NamedTuple):
 
 
 def compute_net_return_percent(
-    closes: Mapping[date, Decimal], activities: Iterable[SettledActivity]
+    dates: Sequence[date], closes: Sequence[Decimal], activities: Iterable[SettledActivity]
 ) -> Decimal | None:
-    """Chain (close + withdrawals) / (previous close + deposits) over `closes`, oldest first.
+    """Chain (close + withdrawals) / (previous close + deposits) over consecutive `closes`.
 
-    A flow belongs to the period that ends at the first close on or after its date. The result is
-    None without a period, with a denominator that is not positive, or with an unknown flow.
+    `dates` holds the date of each close, ascending. A flow belongs to the period that ends at the
+    first close on or after its date. The result is None without a period, with a denominator that
+    is not positive, or with a flow of unknown value.
     """
-    dates, values = list(closes), list(closes.values())
-    numerators, denominators = values[1:], values[:-1]
+    numerators, denominators = list(closes[1:]), list(closes[:-1])
     for trade_date, kind, amount in activities:
         period_index = bisect_left(dates, trade_date) - 1
         if kind not in FLOW_KINDS or not 0 <= period_index < len(numerators):

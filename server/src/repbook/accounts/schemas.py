@@ -3,6 +3,7 @@
 import datetime as dt
 
 from pydantic import BaseModel, Field
+from typing_extensions import TypedDict
 
 from repbook.accounts.ranges import HistoryRange
 from repbook.schemas import ApiModel, Money, Percent, Quantity, ResourceId
@@ -42,8 +43,9 @@ class Balance(ApiModel):
     as_of: dt.datetime
 
 
-class BalancePoint(ApiModel):
-    account_id: ResourceId
+# Not a model, because a snapshot page has over 10,000 points.
+class BalancePoint(TypedDict):
+    accountId: ResourceId
     date: dt.date
     value: Money
 

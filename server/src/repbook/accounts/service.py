@@ -39,7 +39,7 @@ def get_history(
     history = load_histories([account.id], today)[account.id]
     commit_audit_event("history.read", advisor_id, account_id=account.id)
     return BalanceHistory(
-        items=history.get_points([history_range]),
+        items=history.list_points(history_range),
         net_return_pct=history.summarize_range(history_range).net_return_pct,
     )
 

@@ -1,8 +1,12 @@
-"""Request and response bodies of the client routes."""
+"""Request and response bodies of the client routes.
+
+The list has thousands of items, so they are typed dictionaries: models would double its time.
+"""
 
 from datetime import date, datetime
 
-from pydantic import BaseModel
+from pydantic import BaseModel, RootModel
+from typing_extensions import TypedDict
 
 from repbook.accounts.models import Registration, RestrictionType
 from repbook.schemas import ApiModel, Money, ResourceId
@@ -12,40 +16,44 @@ class ClientPath(BaseModel):
     client_id: int
 
 
-class Restriction(ApiModel):
+class Restriction(TypedDict):
     type: RestrictionType
     reason: str | None
     since: date | None
 
 
-class Account(ApiModel):
+class Account(TypedDict):
     id: ResourceId
-    client_id: ResourceId
-    number_last4: str
+    clientId: ResourceId
+    numberLast4: str
     registration: Registration
-    total_value: Money
-    day_change: Money | None
-    deposit_eligible: bool
+    totalValue: Money
+    dayChange: Money | None
+    depositEligible: bool
     restriction: Restriction
-    as_of: datetime
+    asOf: datetime
 
 
-class Address(ApiModel):
+class Address(TypedDict):
     line1: str | None
     city: str | None
     state: str | None
     zip: str | None
 
 
-class Client(ApiModel):
+class Client(TypedDict):
     id: ResourceId
-    advisor_id: ResourceId
-    full_name: str
+    advisorId: ResourceId
+    fullName: str
     phone: str | None
     email: str | None
     address: Address
-    account_ids: list[ResourceId]
+    accountIds: list[ResourceId]
     accounts: list[Account]
+
+
+class ClientDetail(RootModel[Client]):
+    """One client as a response body."""
 
 
 class ClientList(ApiModel):

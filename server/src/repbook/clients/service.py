@@ -8,15 +8,15 @@ from repbook.accounts.models import Account
 from repbook.audit.service import commit_audit_event
 from repbook.clients import schemas
 from repbook.clients.models import Client
-from repbook.database import db
 from repbook.errors import NotFoundError
+from repbook.records import fetch_tuples
 from repbook.scope import scope_accounts, scope_clients
 
 
-def list_clients(advisor_id: int) -> schemas.ClientList:
+def list_clients(advisor_id: int) -> list[schemas.Client]:
     clients = _load_clients(advisor_id)
     commit_audit_event("clients.list", advisor_id)
-    return schemas.ClientList(items=clients)
+    return clients
 
 
 def get_client(advisor_id: int, client_id: int) -> schemas.Client:
@@ -39,23 +39,19 @@ def _load_clients(advisor_id: int, *conditions: ColumnElement[bool]) -> list[sch
         Client.state,
         Client.zip,
     ).order_by(Client.full_name, Client.id)
+    rows = fetch_tuples(scope_clients(statement, advisor_id).where(*conditions))
     return [
-        schemas.Client(
-            id=row.id,
-            advisor_id=advisor_id,
-            full_name=row.full_name,
-            phone=row.phone,
-            email=row.email,
-            address={
-                "line1": row.address_line1,
-                "city": row.city,
-                "state": row.state,
-                "zip": row.zip,
-            },
-            account_ids=[account.id for account in accounts_by_client_id[row.id]],
-            accounts=accounts_by_client_id[row.id],
-        )
-        for row in db.session.execute(scope_clients(statement, advisor_id).where(*conditions))
+        {
+            "id": str(client_id),
+            "advisorId": str(advisor_id),
+            "fullName": full_name,
+            "phone": phone,
+            "email": email,
+            "address": {"line1": line1, "city": city, "state": state, "zip": zip_code},
+            "accountIds": [account["id"] for account in accounts_by_client_id[client_id]],
+            "accounts": accounts_by_client_id[client_id],
+        }
+        for client_id, full_name, phone, email, line1, city, state, zip_code in rows
     ]
 
 
@@ -76,12 +72,29 @@ def _load_accounts(
         Account.as_of,
     ).order_by(Account.total_value.desc(), Account.id)
     accounts_by_client_id = defaultdict(list)
-    for row in db.session.execute(scope_accounts(statement, advisor_id).where(*conditions)):
-        restriction = {
-            "type": row.restriction_type,
-            "reason": row.restriction_reason,
-            "since": row.restriction_since,
+    for (
+        account_id,
+        client_id,
+        number_last4,
+        registration,
+        total_value,
+        day_change,
+        deposit_eligible,
+        restriction_type,
+        reason,
+        since,
+        as_of,
+    ) in fetch_tuples(scope_accounts(statement, advisor_id).where(*conditions)):
+        account: schemas.Account = {
+            "id": str(account_id),
+            "clientId": str(client_id),
+            "numberLast4": number_last4,
+            "registration": registration,
+            "totalValue": total_value,
+            "dayChange": day_change,
+            "depositEligible": deposit_eligible,
+            "restriction": {"type": restriction_type, "reason": reason, "since": since},
+            "asOf": as_of,
         }
-        account = schemas.Account(**row._asdict(), restriction=restriction)
-        accounts_by_client_id[row.client_id].append(account)
+        accounts_by_client_id[client_id].append(account)
     return accounts_by_client_id

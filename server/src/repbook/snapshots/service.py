@@ -54,17 +54,20 @@ def _load_snapshots(account_ids: Sequence[int], today: date) -> list[AccountSnap
     activity_start_dates = load_activity_start_dates(account_ids, first_recent_date)
     activity = load_recent_activity(activity_start_dates)
     orders = load_recent_orders(account_ids, first_recent_date)
-    return [
-        AccountSnapshot(
+    snapshots = []
+    for account_id, history in histories.items():
+        snapshot = AccountSnapshot(
             account_id=account_id,
             positions=positions[account_id],
             balance=balances[account_id],
-            history=history.get_points(list(HistoryRange)),
+            history=[],
             ranges=[history.summarize_range(history_range) for history_range in HistoryRange],
             activity=activity[account_id],
             activity_from=activity_start_dates[account_id],
             orders=orders[account_id],
             orders_from=first_recent_date,
         )
-        for account_id, history in histories.items()
-    ]
+        # Assigned afterwards because the constructor would validate and copy every point.
+        snapshot.history = history.list_points(*HistoryRange)
+        snapshots.append(snapshot)
+    return snapshots
