@@ -15,6 +15,7 @@ _FORMATTED_NUMBER = re.compile(
 )
 _SIGN_BY_AFFIXES = {("", ""): "", ("+", ""): "", ("-", ""): "-", ("", "-"): "-", ("(", ")"): "-"}
 _DECIMAL_COMMA = re.compile(r"\d,\d+\W*$")
+_EXPONENT = re.compile(r"\d[eE][-+]?\d+$")
 _THOUSANDS_POINT = re.compile(r"[1-9]\d{0,2}\.\d{3}")
 
 
@@ -58,7 +59,15 @@ def _split_sign(text: str) -> tuple[str, str]:
             return sign, match["digits"].replace(",", "")
     elif _DECIMAL_COMMA.search(text):
         raise ValueError("has a decimal comma; write it as 1234.56")
+    elif _EXPONENT.search(text):
+        raise ValueError("is in scientific notation, which may hide digits; write it as 1234.56")
     raise ValueError("is not a number such as 1234.56, -$1,234.56 or (1,234.56)")
+
+
+def sum_known_amounts(*amounts: Decimal | None) -> Decimal | None:
+    """Return the sum of the amounts that are not None, or None if there are none."""
+    known_amounts = [amount for amount in amounts if amount is not None]
+    return sum(known_amounts, Decimal(0)) if known_amounts else None
 
 
 parse_money = DecimalType(integer_digit_count=13, decimal_place_count=2).parse_number

@@ -3,6 +3,7 @@
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 
+from repbook.imports.amounts import parse_money, parse_quantity
 from repbook.imports.text import normalize_label
 
 NULL_MARKERS = frozenset(
@@ -21,6 +22,10 @@ class Column:
     is_required: bool = False
     is_nullable: bool = False
 
+    @property
+    def is_numeric(self) -> bool:
+        return self.parse_text in (parse_money, parse_quantity)
+
     def parse_cell(self, text: str) -> object:
         if text in NULL_MARKERS:
             if self.is_required and not self.is_nullable:
@@ -28,9 +33,6 @@ class Column:
             return None
         if len(text) > self.max_length:
             raise ValueError(f"is longer than {self.max_length} characters")
-        if not text.isprintable():
-            # Line breaks, tabs and no-break spaces become spaces; invisible characters go.
-            return self.parse_cell("".join(filter(str.isprintable, " ".join(text.split()))).strip())
         return self.parse_text(text)
 
 

@@ -6,14 +6,14 @@ from pathlib import Path
 
 import click
 from flask.cli import AppGroup
+from sqlalchemy.exc import OperationalError
 
 from repbook.imports.output import format_report
 from repbook.imports.report import ImportRefusedError, ImportReport
-from repbook.imports.run import ImportOptions
+from repbook.imports.run import ROW_BATCH_SIZE, ImportOptions
 from repbook.imports.service import import_directory, import_files
-from repbook.imports.staging import BATCH_SIZE
 
-PROGRESS_INTERVAL_ROW_COUNT = 10 * BATCH_SIZE
+PROGRESS_INTERVAL_ROW_COUNT = 10 * ROW_BATCH_SIZE
 
 import_group = AppGroup("import", help="Load back-office files. An import is all or nothing.")
 
@@ -74,13 +74,16 @@ def _run_import(start: Callable[[ImportOptions], ImportReport], options: ImportO
     except ImportRefusedError as error:
         click.echo(str(error), err=True)
         raise click.ClickException("Nothing was imported.") from None
+    except OperationalError as error:
+        message = f"The database failed: {error.orig}. It is safe to run the import again."
+        raise click.ClickException(message) from None
     for line in format_report(report):
         click.echo(line)
     click.echo("Dry run: nothing was changed." if options.is_dry_run else "Import complete.")
 
 
 def _print_progress(path: Path, row_count: int) -> None:
-    if row_count <= BATCH_SIZE:
+    if row_count <= ROW_BATCH_SIZE:
         click.echo(f"Reading {path.name}", err=True)
     elif row_count % PROGRESS_INTERVAL_ROW_COUNT == 0:
         click.echo(f"  {row_count:,} rows", err=True)

@@ -4,8 +4,6 @@ from collections.abc import Iterator
 
 from repbook.imports.report import FileReport, ImportReport, LineGroup, Mismatch
 
-MAX_LISTED_ITEM_COUNT = 50
-
 
 def format_report(report: ImportReport) -> Iterator[str]:
     for file_report in report.files_by_kind.values():
@@ -16,7 +14,7 @@ def format_report(report: ImportReport) -> Iterator[str]:
         count = len(report.mismatches)
         yield f"Accounts whose positions and cash do not match their total: {count:,}"
         largest_first = sorted(report.mismatches, key=lambda mismatch: -abs(mismatch.difference))
-        yield from _format_list([_format_mismatch(mismatch) for mismatch in largest_first])
+        yield from map(_format_mismatch, largest_first)
 
 
 def _format_file_report(report: FileReport) -> Iterator[str]:
@@ -24,9 +22,8 @@ def _format_file_report(report: FileReport) -> Iterator[str]:
     yield f"{report.path.name}: {counts}"
     for reason, group in report.skips_by_reason.items():
         yield f"  Skipped {_format_lines(group)}: {reason}"
-    yield from _format_list(
-        [f"Check {_format_lines(group)}: {message}" for message, group in report.warnings.items()]
-    )
+    for message, group in report.warnings.items():
+        yield f"  Check {_format_lines(group)}: {message}"
     if report.ignored_columns:
         yield f"  Ignored columns: {', '.join(map(repr, report.ignored_columns))}"
 
@@ -40,13 +37,6 @@ def _format_lines(group: LineGroup) -> str:
 
 def _format_mismatch(mismatch: Mismatch) -> str:
     return (
-        f"{mismatch.account_label}: total {mismatch.balance_total:,.2f}, "
+        f"  {mismatch.account_label}: total {mismatch.balance_total:,.2f}, "
         f"positions and cash {mismatch.computed_total:,.2f}, difference {mismatch.difference:,.2f}"
     )
-
-
-def _format_list(items: list[str]) -> Iterator[str]:
-    for item in items[:MAX_LISTED_ITEM_COUNT]:
-        yield f"  {item}"
-    if len(items) > MAX_LISTED_ITEM_COUNT:
-        yield f"  and {len(items) - MAX_LISTED_ITEM_COUNT:,} more"

@@ -6,12 +6,10 @@ from collections.abc import Iterable, Iterator
 from repbook.imports.columns import NULL_MARKERS
 from repbook.imports.header import Header
 from repbook.imports.report import ErrorLog, FileReport, InputError
+from repbook.imports.vocabulary import TOTAL_LABELS
 
 NumberedRow = tuple[int, list[str]]
 
-_TOTAL_LABEL = re.compile(
-    r"(?:(?:account|grand|portfolio|positions|transactions) |sub-?)?totals?:?", re.IGNORECASE
-)
 # Two or more words, the first without a digit, which rules out identifiers and dates.
 _PROSE = re.compile(r"[^\d\s]+\s+\S")
 _SPLIT_AMOUNT = re.compile(r"(?:^|,)[-+($]*\d{1,3},\d{3}\.\d\d\)?(?:,|$)")
@@ -23,20 +21,25 @@ class RowFilter:
         self._report = report
         self._error_log = error_log
         self._min_cell_count = max(header.indexes_by_column.values()) + 1
+        self._key_indexes = [
+            index
+            for column, index in header.indexes_by_column.items()
+            if column.is_required and not column.is_numeric
+        ]
         self._has_trailing_delimiter: bool | None = None
 
     def select_data_rows(self, rows: Iterable[NumberedRow]) -> Iterator[NumberedRow]:
         """Yield the data rows, and report every other non-blank row as a skip or an error."""
         note_line_number = None
         for line_number, cells in rows:
-            first_value = next(filter(None, cells), None)
-            if first_value is None:
+            label = next(filter(None, cells), None)
+            if label is None:
                 continue
             if cells == self._header.cells:
                 self._report.skips_by_reason["repeated header"].add_line(line_number)
-            elif is_total_label(first_value):
+            elif label.upper().rstrip(":") in TOTAL_LABELS and self._lacks_keys(cells, label):
                 self._report.skips_by_reason["total row"].add_line(line_number)
-            elif _PROSE.match(cells[0]) and self._is_note(cells):
+            elif _PROSE.match(label) and self._is_note(cells):
                 self._report.skips_by_reason["text below the table"].add_line(line_number)
                 note_line_number = note_line_number or line_number
             else:
@@ -49,15 +52,16 @@ class RowFilter:
                 else:
                     self._add_error(line_number, self._describe_misalignment(cells))
 
+    def _lacks_keys(self, cells: list[str], label: str) -> bool:
+        """Return whether only `label` identifies the row, unlike a security described as Total."""
+        keys = {cell for index, cell in enumerate(cells) if index in self._key_indexes}
+        return keys <= NULL_MARKERS | {label}
+
     def _is_note(self, cells: list[str]) -> bool:
         """Return whether the row is one text, which unquoted delimiters may have split."""
-        values = [cell for cell in cells[1:] if cell]
-        return not values or (
-            len(values) + 1 < self._min_cell_count
-            and all(value[0].isalpha() for value in values)
-            and not NULL_MARKERS.intersection(cells[: len(values) + 1])
-            and values[-1].endswith(".")
-        )
+        if len(cells) < self._min_cell_count:
+            return all(not cell or cell.isalpha() or _PROSE.match(cell) for cell in cells)
+        return sum(bool(cells[index]) for index in self._header.indexes_by_column.values()) <= 1
 
     def _is_aligned(self, cells: list[str]) -> bool:
         """Return whether each cell is certainly under its own header."""
@@ -86,7 +90,3 @@ class RowFilter:
 
     def _add_error(self, line_number: int, message: str) -> None:
         self._error_log.add_error(InputError(self._report.path, message, line_number))
-
-
-def is_total_label(text: str) -> bool:
-    return _TOTAL_LABEL.fullmatch(text) is not None

@@ -4,6 +4,7 @@ from collections.abc import Callable
 from dataclasses import dataclass, field
 from decimal import Decimal
 from pathlib import Path
+from typing import NamedTuple
 
 from sqlalchemy import select
 
@@ -15,6 +16,7 @@ from repbook.imports.report import ErrorLog, FileReport, InputError
 from repbook.imports.staging import StagingTable, split_batches
 from repbook.imports.table_reader import CellError, Record, SkipRow, TableReader
 
+ROW_BATCH_SIZE = 5_000
 LOST_ZEROS_MESSAGE = "has lost its leading zeros; export the column as text"
 
 
@@ -29,10 +31,7 @@ class ImportOptions:
     on_progress: Callable[[Path, int], None] | None = None
 
 
-@dataclass(slots=True)
-class CashRows:
-    """The sums of an account's cash and sweep fund rows in a positions file."""
-
+class CashAmounts(NamedTuple):
     cash: Decimal | None = None
     money_market: Decimal | None = None
 
@@ -71,8 +70,8 @@ class SummaryInputs:
     # The accounts that either file covers, and those whose rows it changed.
     account_ids: set[int] = field(default_factory=set)
     changed_account_ids: set[int] = field(default_factory=set)
-    # Has an entry for each account that the positions file covers.
-    cash_rows: dict[int, CashRows] = field(default_factory=dict)
+    # The sums of the cash and sweep fund rows of each account that the positions file covers.
+    cash_amounts: dict[int, CashAmounts] = field(default_factory=dict)
     # The error to report if the account turns out to have no balance.
     missing_value_errors: dict[int, InputError] = field(default_factory=dict)
     # The accounts whose stored cash came from a balance that this import may supersede.
@@ -118,7 +117,7 @@ class ImportRun:
         self, reader: TableReader, convert_record: Callable[[Record], Record], table: StagingTable
     ) -> None:
         row_count = 0
-        for batch in split_batches(reader.read_records(convert_record)):
+        for batch in split_batches(reader.read_records(convert_record), ROW_BATCH_SIZE):
             table.add_records(batch)
             row_count += len(batch)
             if self.options.on_progress:

@@ -11,14 +11,15 @@ from repbook.database import Base, create_key_type, db
 from repbook.imports.report import ErrorLog, FileReport, InputError
 from repbook.imports.table_reader import Record
 
-BATCH_SIZE = 5_000
+# MariaDB stops reading an IN list as index ranges at 1,000 values, and a key has up to two.
+KEY_BATCH_SIZE = 400
 
 Item = TypeVar("Item")
 
 
-def split_batches(items: Iterable[Item]) -> Iterator[list[Item]]:
+def split_batches(items: Iterable[Item], size: int = KEY_BATCH_SIZE) -> Iterator[list[Item]]:
     iterator = iter(items)
-    while batch := list(islice(iterator, BATCH_SIZE)):
+    while batch := list(islice(iterator, size)):
         yield batch
 
 
@@ -99,14 +100,14 @@ class StagingTable:
                 )
             )
 
-    def select_differences(self, *columns: sa.ColumnElement[Any]) -> sa.Select[*tuple[Any, ...]]:
-        """Select from the new and changed rows; a new row's stored columns are null."""
-        statement = sa.select(*columns).select_from(self._outer_join)
-        return statement.where(self._is_new | ~self.has_same_values)
-
     def find_differing_ids(self, id_column: sa.ColumnElement[int]) -> set[int]:
-        """Return the non-null values of `id_column` among the new and changed rows."""
-        return set(db.session.scalars(self.select_differences(id_column).distinct())) - {None}
+        """Return the values of `id_column` among the changed rows and, if staged, the new ones."""
+        statement = (
+            sa.select(id_column)
+            .select_from(self._outer_join)
+            .where(id_column.is_not(None), self._is_new | ~self.has_same_values)
+        )
+        return set(db.session.scalars(statement.distinct()))
 
     def count_differences(self, report: FileReport) -> None:
         stored_key = self.stored.c[self._key_names[0]]

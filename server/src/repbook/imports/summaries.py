@@ -1,20 +1,15 @@
 """The derived columns of `accounts`, and their reconciliation with positions and cash."""
 
-from collections.abc import Iterable
 from datetime import UTC, datetime, time
 from decimal import Decimal
-from typing import Any
 
-from sqlalchemy import Row, Select, Subquery, func, select
-
-from repbook.accounts.models import Account, DailyBalance, Position
-from repbook.clients.models import Client
+from repbook.accounts.models import Account
 from repbook.clock import EASTERN
-from repbook.database import db
-from repbook.imports.amounts import MAX_MONEY
+from repbook.imports.amounts import MAX_MONEY, sum_known_amounts
 from repbook.imports.report import ImportRefusedError, Mismatch
-from repbook.imports.run import CashRows, ImportRun, SummaryInputs
+from repbook.imports.run import CashAmounts, ImportRun, SummaryInputs
 from repbook.imports.staging import StagingTable, split_batches
+from repbook.imports.summary_sources import Balance, SummarySource, load_sources
 from repbook.imports.table_reader import Record
 
 MARKET_CLOSE_TIME = time(16)
@@ -27,19 +22,6 @@ AMOUNT_NAMES = (
     "available_to_withdraw",
 )
 
-# A row of `_select_sources`.
-Source = Row[*tuple[Any, ...]]
-
-
-def find_accounts_with_balance_cash(account_ids: Iterable[int]) -> set[int]:
-    """Return the accounts whose newest balance states cash or money market."""
-    found_ids: set[int] = set()
-    for batch in split_batches(account_ids):
-        balance = _select_newest_balances(batch).c
-        has_cash = balance.cash.is_not(None) | balance.money_market.is_not(None)
-        found_ids.update(db.session.scalars(select(balance.account_id).where(has_cash)))
-    return found_ids
-
 
 def stage_summaries(run: ImportRun) -> list[Mismatch]:
     """Defer an update of each outdated summary, and return the accounts that do not reconcile."""
@@ -48,109 +30,70 @@ def stage_summaries(run: ImportRun) -> list[Mismatch]:
     mismatches = []
     for batch in split_batches(sorted(inputs.account_ids)):
         summaries = []
-        for source in db.session.execute(_select_sources(batch)):
-            if source.date is None and source.id in inputs.missing_value_errors:
-                run.error_log.add_error(inputs.missing_value_errors[source.id])
-            cash_rows = _choose_cash(source, inputs)
-            computed_total = _compute_total(source, cash_rows)
-            summaries.append(_build_summary(source, cash_rows, computed_total, run))
-            if source.date and computed_total is not None and computed_total != source.total:
-                mismatches.append(Mismatch(_format_label(source), source.total, computed_total))
+        for source in load_sources(batch):
+            balance = source.newest_balance
+            if balance is None and source.account_id in inputs.missing_value_errors:
+                run.error_log.add_error(inputs.missing_value_errors[source.account_id])
+            cash_amounts = _choose_cash_amounts(source, inputs)
+            summaries.append(_build_summary(source, cash_amounts, run))
+            computed_total = _compute_total(source, cash_amounts)
+            if balance and computed_total is not None and computed_total != balance.total:
+                mismatches.append(Mismatch(source.account_label, balance.total, computed_total))
         table.add_records(summaries)
     run.changed_account_ids |= table.find_differing_ids(table.stored.c.id)
     run.deferred_updates.append(table)
     return mismatches
 
 
-def _choose_cash(source: Source, inputs: SummaryInputs) -> CashRows:
-    """Take cash and money market from one place, since a balance's cash may include the sweep."""
-    if source.cash is not None or source.money_market is not None:
-        return CashRows(source.cash, source.money_market)
-    if source.id in inputs.cash_rows:
-        return inputs.cash_rows[source.id]
-    if source.id in inputs.balance_cash_account_ids:
-        return CashRows()
-    # The stored values came from the cash rows of an earlier positions file.
-    return CashRows(source.stored_cash, source.stored_money_market)
+def _choose_cash_amounts(source: SummarySource, inputs: SummaryInputs) -> CashAmounts:
+    """Prefer the newest balance's amounts to the cash rows of the latest positions file."""
+    balance = source.newest_balance
+    fallback = inputs.cash_amounts.get(source.account_id, source.stored_cash_amounts)
+    if balance and balance.has_cash_amounts:
+        # A balance's cash may already include the sweep fund, so fill a gap only if it adds up.
+        combined = CashAmounts(
+            fallback.cash if balance.cash is None else balance.cash,
+            fallback.money_market if balance.money_market is None else balance.money_market,
+        )
+        is_reconciled = _compute_total(source, combined) == balance.total
+        return combined if is_reconciled else CashAmounts(balance.cash, balance.money_market)
+    is_from_older_balance = (
+        source.account_id in inputs.balance_cash_account_ids
+        and source.account_id not in inputs.cash_amounts
+    )
+    return CashAmounts() if is_from_older_balance else fallback
 
 
-def _compute_total(source: Source, cash_rows: CashRows) -> Decimal | None:
-    amounts = (source.market_value, source.margin, cash_rows.cash, cash_rows.money_market)
-    known_amounts = [amount for amount in amounts if amount is not None]
-    return sum(known_amounts, Decimal(0)) if known_amounts else None
+def _compute_total(source: SummarySource, cash_amounts: CashAmounts) -> Decimal | None:
+    margin = source.newest_balance.margin if source.newest_balance else None
+    return sum_known_amounts(source.position_sums.market_value, margin, *cash_amounts)
 
 
-def _build_summary(
-    source: Source, cash_rows: CashRows, computed_total: Decimal | None, run: ImportRun
-) -> Record:
-    has_new_cash = cash_rows != CashRows(source.stored_cash, source.stored_money_market)
-    has_changed = has_new_cash or source.id in run.summary_inputs.changed_account_ids
-    summary = {
-        "id": source.id,
+def _build_summary(source: SummarySource, cash_amounts: CashAmounts, run: ImportRun) -> Record:
+    balance = source.newest_balance
+    has_changed = (
+        source.account_id in run.summary_inputs.changed_account_ids
+        or cash_amounts != source.stored_cash_amounts
+    )
+    summary: Record = {
+        "id": source.account_id,
         "line_number": 0,
-        "total_value": source.total if source.date else computed_total or 0,
-        "day_change": source.day_change,
-        "cash": cash_rows.cash,
-        "margin": source.margin,
-        "money_market": cash_rows.money_market,
-        "available_to_withdraw": source.available_to_withdraw,
-        "as_of": _compute_as_of(source, run.started_at) if has_changed else source.as_of,
+        "total_value": balance.total if balance else _compute_total(source, cash_amounts) or 0,
+        "day_change": source.position_sums.day_change,
+        "cash": cash_amounts.cash,
+        "margin": balance.margin if balance else None,
+        "money_market": cash_amounts.money_market,
+        "available_to_withdraw": balance.available_to_withdraw if balance else None,
+        "as_of": _compute_as_of(balance, run.started_at) if has_changed else source.stored_as_of,
     }
     for name in AMOUNT_NAMES:
         if abs(summary[name] or 0) > MAX_MONEY:
-            raise ImportRefusedError(f"{_format_label(source)}: {name} exceeds {MAX_MONEY:,}")
+            raise ImportRefusedError(f"{source.account_label}: {name} exceeds {MAX_MONEY:,}")
     return summary
 
 
-def _compute_as_of(source: Source, import_time: datetime) -> datetime:
-    if source.date is None:
+def _compute_as_of(balance: Balance | None, import_time: datetime) -> datetime:
+    if balance is None:
         return import_time
-    close_time = datetime.combine(source.date, MARKET_CLOSE_TIME, EASTERN)
+    close_time = datetime.combine(balance.date, MARKET_CLOSE_TIME, EASTERN)
     return min(close_time.astimezone(UTC), import_time)
-
-
-def _format_label(source: Source) -> str:
-    return f"client {source.external_id}, {source.registration} ending {source.number_last4}"
-
-
-def _select_sources(account_ids: list[int]) -> Select[*tuple[Any, ...]]:
-    """Select each account with its newest balance and its position sums, null if it has none."""
-    balances = _select_newest_balances(account_ids)
-    position_sums = (
-        select(
-            Position.account_id,
-            func.sum(Position.market_value).label("market_value"),
-            func.sum(Position.day_change).label("day_change"),
-        )
-        .where(Position.account_id.in_(account_ids))
-        .group_by(Position.account_id)
-        .subquery()
-    )
-    return (
-        select(Account.id, Account.number_last4, Account.registration, Client.external_id)
-        .add_columns(
-            Account.as_of,
-            Account.cash.label("stored_cash"),
-            Account.money_market.label("stored_money_market"),
-            position_sums.c.market_value,
-            position_sums.c.day_change,
-            *balances.c,
-        )
-        .join_from(Account, Client)
-        .outerjoin(balances, balances.c.account_id == Account.id)
-        .outerjoin(position_sums, position_sums.c.account_id == Account.id)
-        .where(Account.id.in_(account_ids))
-        .order_by(Account.id)
-    )
-
-
-def _select_newest_balances(account_ids: list[int]) -> Subquery:
-    newest = (
-        select(DailyBalance.account_id, func.max(DailyBalance.date).label("date"))
-        .where(DailyBalance.account_id.in_(account_ids))
-        .group_by(DailyBalance.account_id)
-        .subquery()
-    )
-    is_same_account = DailyBalance.account_id == newest.c.account_id
-    is_newest = is_same_account & (DailyBalance.date == newest.c.date)
-    return select(DailyBalance).join(newest, is_newest).subquery()

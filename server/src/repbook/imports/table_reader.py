@@ -6,11 +6,11 @@ from collections.abc import Callable, Iterator, Sequence
 from contextlib import contextmanager
 from typing import Any, TextIO
 
-from repbook.imports.amounts import parse_money, parse_quantity
 from repbook.imports.columns import Column
 from repbook.imports.header import TableError, read_header
 from repbook.imports.report import ErrorLog, FileReport, InputError
 from repbook.imports.row_filter import NumberedRow, RowFilter
+from repbook.imports.text import normalize_cell
 
 MAX_LINE_LENGTH = 65_536
 
@@ -76,7 +76,9 @@ class TableReader:
         first_line_number = line_number = self._header.line_number + 1
         try:
             for row in rows:
-                yield line_number, list(map(str.strip, row))
+                text = "".join(row)
+                is_plain = text.isascii() and text.isprintable()
+                yield line_number, list(map(str.strip if is_plain else normalize_cell, row))
                 line_number = first_line_number + rows.line_num
         except csv.Error as error:
             raise TableError(f"a quoted value is malformed ({error})", line_number) from None
@@ -128,7 +130,7 @@ def _read_lines(file: TextIO) -> Iterator[str]:
 def _validate_thousands_comma(column: Column, text: str, cells: list[str]) -> None:
     """Refuse `1,234` unless another number in the row shows that the decimal mark is a point."""
     if (
-        column.parse_text in (parse_money, parse_quantity)
+        column.is_numeric
         and _ONE_COMMA_NUMBER.fullmatch(text)
         and not any(map(_DECIMAL_POINT_NUMBER.fullmatch, cells))
     ):

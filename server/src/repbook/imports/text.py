@@ -1,6 +1,7 @@
 """Parsers for identifiers, symbols and choices. Each raises `ValueError` with the cause."""
 
 import re
+import unicodedata
 from collections.abc import Callable, Mapping
 from enum import StrEnum
 from functools import lru_cache
@@ -12,8 +13,16 @@ _SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+E\+?|E\+)\d+", re.IGNORECASE)
 _FORMATTED_INTEGER = re.compile(r"\d+\.0+|\d{1,3}(?:,\d{3})+(?:\.0+)?")
 # The two ways to make a spreadsheet keep leading zeros: ="0012" and '0012.
 _SPREADSHEET_TEXT = re.compile(r"""="(.+)"|'(.+)""")
+_SPACE_OR_CONTROL = re.compile(r"\r\n|[\s\x00-\x1f\x7f-\x9f]")
+_INVISIBLE_CHARACTER = re.compile(r"[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]")
 _ACCOUNT_NUMBER = re.compile(r"[A-Z0-9]{4,}")
 _SHARE_CLASS = re.compile(r"^([A-Z]{1,5})[-/ ]([A-Z])$")
+
+
+def normalize_cell(text: str) -> str:
+    """Return `text` on one line and in one Unicode form, so that equal text compares equal."""
+    visible_text = _SPACE_OR_CONTROL.sub(" ", _INVISIBLE_CHARACTER.sub("", text))
+    return unicodedata.normalize("NFC", visible_text).strip()
 
 
 @lru_cache(maxsize=8192)

@@ -53,11 +53,18 @@ ACTION_PHRASES = {
     ),
     ActivityKind.DIVIDEND: ("dividend", "dividends", "div", "cap gain", "capital gain"),
     ActivityKind.INTEREST: ("interest",),
-    ActivityKind.FEE: ("fee", "fees", "transfer fee", "commission", "tax"),
+    ActivityKind.FEE: ("fee", "fees", "transfer fee", "commission", "tax", "atm rebate"),
     ActivityKind.TRANSFER: ("transfer", "transferred", "journal", "journaled", "rollover"),
     ActivityKind.OTHER: ("other",),
 }
 EMPTY_DESCRIPTIONS = frozenset({"", "no description"})
+
+TOTAL_LABELS = frozenset(
+    {
+        *("TOTAL", "TOTALS", "SUBTOTAL", "SUB-TOTAL", "GRAND TOTAL", "ACCOUNT TOTAL"),
+        *("PORTFOLIO TOTAL", "POSITIONS TOTAL", "TRANSACTIONS TOTAL"),
+    }
+)
 
 # Values of a positions file's symbol column, in upper case, that are not securities.
 CASH_SYMBOLS = frozenset(

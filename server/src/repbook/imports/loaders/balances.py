@@ -6,7 +6,7 @@ from repbook.accounts.models import DailyBalance
 from repbook.clock import get_eastern_date
 from repbook.imports.run import ImportRun
 from repbook.imports.staging import StagingTable
-from repbook.imports.summaries import find_accounts_with_balance_cash
+from repbook.imports.summary_sources import find_accounts_with_balance_cash
 from repbook.imports.table_reader import CellError, Record, TableReader
 
 VALUE_NAMES = ("total", "cash", "margin", "money_market", "available_to_withdraw")

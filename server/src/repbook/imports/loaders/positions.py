@@ -4,14 +4,13 @@ Cash and sweep fund rows are not positions: they go to the account's cash and mo
 """
 
 from collections import Counter
-from decimal import Decimal
 
 from repbook.accounts.models import Position
 from repbook.imports import vocabulary
+from repbook.imports.amounts import sum_known_amounts
 from repbook.imports.loaders.position_merge import VALUE_NAMES, replace_positions
 from repbook.imports.report import FileReport, InputError
-from repbook.imports.row_filter import is_total_label
-from repbook.imports.run import CashRows, ImportRun
+from repbook.imports.run import CashAmounts, ImportRun
 from repbook.imports.staging import StagingTable
 from repbook.imports.table_reader import CellError, Record, SkipRow, TableReader
 
@@ -22,12 +21,12 @@ def load_positions(run: ImportRun, reader: TableReader) -> None:
 
     def convert_record(record: Record) -> Record:
         account_id = record["account_id"] = run.resolve_account_id(record)
-        if account_id not in inputs.cash_rows:
-            inputs.cash_rows[account_id] = CashRows()
+        if account_id not in inputs.cash_amounts:
+            inputs.cash_amounts[account_id] = CashAmounts()
         _validate_holding(record)
         if record["market_value"] is None and account_id not in inputs.missing_value_errors:
             inputs.missing_value_errors[account_id] = _create_value_error(record, reader.report)
-        _divert_cash_row(record, inputs.cash_rows[account_id])
+        _skip_cash_row(record, inputs.cash_amounts)
         if record["cost_basis"] and (record["quantity"] or record["market_value"] or 0) < 0:
             record["cost_basis"] = -abs(record["cost_basis"])
         record["description"] = record["description"] or ""
@@ -40,16 +39,16 @@ def load_positions(run: ImportRun, reader: TableReader) -> None:
     )
     run.stage_file(reader, convert_record, table)
     if run.options.is_full_snapshot:
-        if not inputs.cash_rows:
+        if not inputs.cash_amounts:
             message = "the file has no valid rows, so --full-snapshot would clear every position"
             run.error_log.add_error(InputError(reader.report.path, message))
         for account_id in run.accounts.get_ids():
-            inputs.cash_rows.setdefault(account_id, CashRows())
+            inputs.cash_amounts.setdefault(account_id, CashAmounts())
 
-    changed_account_ids = replace_positions(table, inputs.cash_rows.keys(), reader.report)
+    changed_account_ids = replace_positions(table, inputs.cash_amounts.keys(), reader.report)
     run.changed_account_ids |= changed_account_ids
     inputs.changed_account_ids |= changed_account_ids
-    inputs.account_ids.update(inputs.cash_rows)
+    inputs.account_ids.update(inputs.cash_amounts)
 
 
 def _validate_holding(record: Record) -> None:
@@ -58,7 +57,7 @@ def _validate_holding(record: Record) -> None:
     label = symbol or (record["description"] or "").upper()
     if label == vocabulary.PENDING_ACTIVITY_SYMBOL:
         raise SkipRow("Pending Activity is not a position")
-    if is_total_label(label):
+    if label in vocabulary.TOTAL_LABELS:
         raise SkipRow("total row")
     if label == vocabulary.FUTURES_SUBTOTAL_SYMBOL and not record["market_value"]:
         raise SkipRow("empty futures subtotal")
@@ -68,20 +67,27 @@ def _validate_holding(record: Record) -> None:
         raise CellError("symbol", "is empty, but a value is required")
 
 
-def _divert_cash_row(record: Record, cash_rows: CashRows) -> None:
-    """Add a cash or sweep fund row to `cash_rows` and skip it."""
-    symbol, value = record["symbol"], record["market_value"]
+def _skip_cash_row(record: Record, amounts_by_account_id: dict[int, CashAmounts]) -> None:
+    """Add a cash or sweep fund row to its account's amounts, and raise `SkipRow` for it."""
+    account_id, symbol, value = record["account_id"], record["symbol"], record["market_value"]
+    cash, money_market = amounts_by_account_id[account_id]
     # CASH and USD are also the tickers of listed securities, which have a price of their own.
-    if symbol in vocabulary.CASH_SYMBOLS and record["price"] in (None, 0, 1):
-        cash_rows.cash = _add_known_values(cash_rows.cash, value)
-        raise SkipRow("cash, counted in the account's balance")
-    if symbol.endswith(vocabulary.SWEEP_FUND_SUFFIX):
-        cash_rows.money_market = _add_known_values(cash_rows.money_market, value)
-        raise SkipRow("sweep fund, counted in the account's balance as money market")
+    if symbol in vocabulary.CASH_SYMBOLS and _has_unit_price(record):
+        cash = sum_known_amounts(cash, value)
+        reason = "cash belongs to the balance, not the positions"
+    elif symbol.endswith(vocabulary.SWEEP_FUND_SUFFIX):
+        money_market = sum_known_amounts(money_market, value)
+        reason = "a sweep fund belongs to the money market balance, not the positions"
+    else:
+        return
+    amounts_by_account_id[account_id] = CashAmounts(cash, money_market)
+    raise SkipRow(reason)
 
 
-def _add_known_values(total: Decimal | None, value: Decimal | None) -> Decimal | None:
-    return total if value is None else value + (total or 0)
+def _has_unit_price(record: Record) -> bool:
+    if record["price"]:
+        return bool(record["price"] == 1)
+    return record["quantity"] in (None, 0, record["market_value"])
 
 
 def _create_value_error(record: Record, report: FileReport) -> InputError:
