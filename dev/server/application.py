@@ -73,6 +73,7 @@ def _configure_console_logging() -> None:
     handler.setLevel(logging.WARNING)
     handler.setFormatter(structlog.stdlib.ProcessorFormatter(processor=renderer))
     logging.basicConfig(handlers=[handler])
+    logging.getLogger("werkzeug").setLevel(logging.WARNING)
 
 
 def _print_authenticator_code(response: Response) -> Response:
