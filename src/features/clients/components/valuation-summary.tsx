@@ -1,0 +1,47 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { ChangeText, MainAmountText } from '@/components/ui/amount-text';
+import { Overline } from '@/components/ui/headings';
+import { SecondaryText } from '@/components/ui/text';
+import { formatCount, UNKNOWN_VALUE } from '@/domain/numbers';
+import { computeValuation, formatValuationTime } from '@/domain/valuation';
+
+interface ValuationSummaryProps {
+  label: string;
+  accounts: Schemas['Account'][];
+  align?: 'center';
+}
+
+/** The total of `accounts`, with its day change and the time of its data. */
+export function ValuationSummary({ label, accounts, align }: ValuationSummaryProps): ReactElement {
+  const valuation = useMemo(() => computeValuation(accounts), [accounts]);
+  const { totalValue, dayChange, dayChangePercent, unreportedAccountCount } = valuation;
+  const valuationTime = formatValuationTime(accounts);
+  return (
+    <View accessible style={styles.summary}>
+      <Overline align={align}>{label}</Overline>
+      <MainAmountText cents={totalValue} align={align} />
+      {valuationTime !== null && (
+        <SecondaryText align={align}>
+          {dayChange === null ? (
+            `Day change ${UNKNOWN_VALUE}`
+          ) : (
+            <ChangeText cents={dayChange} percent={dayChangePercent} />
+          )}
+          {` · ${valuationTime}`}
+        </SecondaryText>
+      )}
+      {dayChange !== null && unreportedAccountCount > 0 && (
+        <SecondaryText align={align}>
+          No day change reported for {formatCount(unreportedAccountCount, 'account')}
+        </SecondaryText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 1 },
+});
