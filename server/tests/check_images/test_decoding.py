@@ -74,6 +74,15 @@ def test_corners_refer_to_the_photo_after_its_exif_rotation():
     assert open_stored_image(result).size == (1440, 660)
 
 
+def test_photo_with_a_mistyped_exif_tag_is_read():
+    exif = create_exif(ExifTags.Base.Orientation, 3)
+    exif[ExifTags.Base.Make] = "text"
+    make_tag, resolution_tag = ExifTags.Base.Make.to_bytes(2), ExifTags.Base.XResolution.to_bytes(2)
+    data = encode_image(open_front(), "JPEG", exif=exif.tobytes().replace(make_tag, resolution_tag))
+
+    assert analyze_upload(data).micr.check_number == "1042"
+
+
 @pytest.mark.parametrize(
     "metadata",
     [

@@ -25,6 +25,15 @@ def test_front_with_an_invalid_micr_line_is_refused_as_a_back():
     assert get_rejection(open_front(routing_number="000000000"), "back").reason == "same_side"
 
 
+def test_front_with_a_hidden_micr_line_is_refused_as_a_back():
+    photo = open_front()
+    photo.paste(photo.getpixel((0, 0)), (60, 560, 1000, 610))
+    front, back = analyze_upload(open_front()), analyze_upload(photo, "back")
+
+    with pytest.raises(ImageRejectedError, match="The back photo shows the wrong side"):
+        require_different_sides(front, back)
+
+
 @pytest.mark.parametrize("angle", [0, 180])
 def test_second_photo_of_the_back_is_refused_as_a_front(angle):
     check = open_back().rotate(angle)

@@ -88,7 +88,7 @@ def analyze_check_image(data: bytes, side: Side, corners: Corners | None) -> Che
 
 
 def require_different_sides(front: CheckImage, back: CheckImage) -> None:
-    """Refuse two photos of one side, naming the side that is missing."""
+    """Refuse two photos of one side. Without a MICR line, both are taken to show the back."""
     is_same_photo = front.content_digest == back.content_digest
     if is_same_photo or is_same_side(front.fingerprint, back.fingerprint):
         raise ImageRejectedError("back" if front.micr else "front", RejectionReason.SAME_SIDE)
@@ -118,8 +118,6 @@ def _list_warnings(crop: _Crop, side: Side) -> tuple[ImageWarning, ...]:
 
 
 def _encode_jpeg(check: Image.Image) -> bytes:
-    # Pillow would carry a JPEG comment over from `info`.
-    check.info.clear()
     output = BytesIO()
     check.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()

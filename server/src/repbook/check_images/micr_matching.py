@@ -34,32 +34,33 @@ class CharacterMatch:
 
 def match_characters(strip: FloatArray) -> list[CharacterMatch]:
     """Return the confident matches from left to right."""
-    windows = sliding_window_view(strip, TEMPLATE_SHAPE)
-    row_count, column_count = windows.shape[:2]
-    correlations = _correlate_with_templates(windows.reshape(row_count * column_count, -1)).reshape(
-        len(CHARACTERS), len(PRINT_STYLES), row_count, column_count
-    )
-    by_character = correlations.max(axis=(1, 2))
-    best_rows = correlations.max(axis=(0, 1)).argmax(axis=0)
-    best_correlations = by_character.max(axis=0)
+    correlations = _correlate_with_templates(strip)
+    by_character = correlations.max(axis=1).max(axis=2)
+    best_correlations = by_character.max(axis=1)
 
     matches = []
     for column in _select_peak_columns(best_correlations):
         # The second-best character may align a little to one side.
-        nearby = by_character[:, max(0, column - 2) : column + 3].max(axis=1)
+        nearby = by_character[max(0, column - 2) : column + 3].max(axis=0)
         second_best, best = np.sort(nearby)[-2:]
         if best - second_best >= MIN_CORRELATION_MARGIN:
-            x, y = column + TEMPLATE_PADDING, int(best_rows[column]) + TEMPLATE_PADDING
+            row = int(correlations[column].max(axis=(1, 2)).argmax())
+            x, y = column + TEMPLATE_PADDING, row + TEMPLATE_PADDING
             matches.append(CharacterMatch(CHARACTERS[nearby.argmax()], x, y, float(best)))
     return matches
 
 
-def _correlate_with_templates(vectors: FloatArray) -> FloatArray:
-    """The templates have zero mean, which saves subtracting the mean of each vector."""
-    length = vectors.shape[1]
+def _correlate_with_templates(strip: FloatArray) -> FloatArray:
+    """Return correlations indexed by column, row, character and print style."""
+    windows = sliding_window_view(strip, TEMPLATE_SHAPE).swapaxes(0, 1)
+    vectors = windows.reshape(*windows.shape[:2], -1)
+    length = vectors.shape[-1]
     variations = np.vecdot(vectors, vectors) - (vectors @ np.ones(length, np.float32)) ** 2 / length
-    correlations: FloatArray = _create_templates() @ vectors.T / np.sqrt(variations.clip(min=0.01))
-    return correlations
+    # One small product per column. OpenBLAS would spread a single large one over threads that
+    # spin, which triples the CPU time. The templates have zero mean, so the windows need not.
+    products = vectors @ _create_templates().T
+    correlations: FloatArray = products / np.sqrt(variations.clip(min=0.01))[..., np.newaxis]
+    return correlations.reshape(*windows.shape[:2], len(CHARACTERS), len(PRINT_STYLES))
 
 
 def _select_peak_columns(correlations: FloatArray) -> list[int]:
