@@ -11,8 +11,8 @@ export type EdgePoint = {
   slope: number;
   /** Whether the image gets whiter as `across` grows. */
   isRising: boolean;
-  /** From 0 to 1. */
-  weight: number;
+  /** The gradient as a multiple of the threshold for an edge. */
+  strength: number;
 };
 
 export type EdgeMap = { points: EdgePoint[]; alongSize: number; acrossSize: number };
@@ -21,10 +21,13 @@ type Axis = { size: number; stride: number };
 
 export const MAX_SLOPE = 0.7;
 
-// Sobel responses, which are four times the step in gray levels. Weights saturate early so that
-// black print counts for no more than the faint edge of paper on a light desk.
-const MIN_GRADIENT = 12;
-const SATURATED_GRADIENT = 48;
+// The Sobel response to a step of one gray level.
+const SOBEL_GAIN = 4;
+// The threshold for an edge follows the desk's texture, between these steps in gray levels.
+const MIN_THRESHOLD = 2;
+const MAX_THRESHOLD = 15;
+const THRESHOLD_TO_TEXTURE_RATIO = 1.5;
+const TEXTURE_SAMPLE_INTERVAL = 37;
 
 export function findEdges(image: RgbaImage): { horizontal: EdgeMap; vertical: EdgeMap } {
   const whiteness = computeWhiteness(image);
@@ -45,10 +48,23 @@ function computeWhiteness({ data, width, height }: RgbaImage): Uint8Array {
   return whiteness;
 }
 
+/** The median step between nearby pixels measures wood grain, stone and fabric. */
+function chooseThreshold(pixels: Uint8Array, stride: number): number {
+  const steps: number[] = [];
+  for (let index = stride; index < pixels.length - stride; index += TEXTURE_SAMPLE_INTERVAL) {
+    steps.push(Math.abs(pixels[index + stride]! - pixels[index - stride]!));
+  }
+  const medianStep = Uint8Array.from(steps).sort()[Math.floor(steps.length / 2)] ?? 0;
+  return Math.min(MAX_THRESHOLD, Math.max(MIN_THRESHOLD, THRESHOLD_TO_TEXTURE_RATIO * medianStep));
+}
+
 /** Keeps the local maxima of the Sobel gradient, located to a fraction of a pixel. */
 function findEdgesAlongAxis(pixels: Uint8Array, alongAxis: Axis, acrossAxis: Axis): EdgeMap {
   const { size: alongSize, stride: alongStride } = alongAxis;
   const { size: acrossSize, stride: acrossStride } = acrossAxis;
+  const minGradient = SOBEL_GAIN * chooseThreshold(pixels, acrossStride);
+  const getAlongStep = (index: number) =>
+    pixels[index + alongStride]! - pixels[index - alongStride]!;
   const points: EdgePoint[] = [];
   const smoothed = new Int16Array(acrossSize);
 
@@ -60,12 +76,16 @@ function findEdgesAlongAxis(pixels: Uint8Array, alongAxis: Axis, acrossAxis: Axi
     }
     for (let across = 2; across < acrossSize - 2; across++) {
       const gradient = smoothed[across + 1]! - smoothed[across - 1]!;
-      if (gradient < MIN_GRADIENT && gradient > -MIN_GRADIENT) continue;
+      if (gradient < minGradient && gradient > -minGradient) continue;
       const previousRatio = (smoothed[across]! - smoothed[across - 2]!) / gradient;
       const nextRatio = (smoothed[across + 2]! - smoothed[across]!) / gradient;
       if (previousRatio >= 1 || nextRatio > 1) continue;
       const index = along * alongStride + across * acrossStride;
-      const slope = (4 * (pixels[index - alongStride]! - pixels[index + alongStride]!)) / gradient;
+      const alongGradient =
+        getAlongStep(index - acrossStride) +
+        2 * getAlongStep(index) +
+        getAlongStep(index + acrossStride);
+      const slope = -alongGradient / gradient;
       if (Math.abs(slope) > 1) continue;
       const peakOffset = (nextRatio - previousRatio) / (2 * (2 - previousRatio - nextRatio));
       points.push({
@@ -73,7 +93,7 @@ function findEdgesAlongAxis(pixels: Uint8Array, alongAxis: Axis, acrossAxis: Axi
         across: across + peakOffset,
         slope,
         isRising: gradient > 0,
-        weight: Math.min(1, Math.abs(gradient) / SATURATED_GRADIENT),
+        strength: Math.abs(gradient) / minGradient,
       });
     }
   }

@@ -9,7 +9,7 @@ export type { RgbaImage } from './edges';
 export type { Corners, Point } from './geometry';
 
 /** Resize a photo to this width, in either orientation, before detection. */
-export const DETECTION_THUMBNAIL_WIDTH = 192;
+export const DETECTION_THUMBNAIL_WIDTH = 128;
 
 export type DetectionOptions = {
   /** Set to false to accept paper of any shape. Defaults to true. */

@@ -4,9 +4,8 @@ import { getAcross, type Line } from './lines';
 /** Where two lines cross, with each line's cumulative support at that point. */
 type Intersection = Point & { horizontalSupport: number; verticalSupport: number };
 
+// The share of each side that must lie on an edge.
 const MIN_SIDE_SUPPORT_RATIO = 0.3;
-// A side adds to the score only where more than this share of it lies on an edge.
-const LENGTH_PENALTY = 0.5;
 
 /**
  * Returns the quadrilateral whose outline lies most on edges. The score grows with length, so the
@@ -64,8 +63,8 @@ function scoreHorizontalSide(left: Intersection, right: Intersection): number {
 }
 
 function scoreSide(support: number, length: number): number {
-  const isSupported = length > 0 && support >= MIN_SIDE_SUPPORT_RATIO * length;
-  return isSupported ? support - LENGTH_PENALTY * length : -Infinity;
+  const score = support - MIN_SIDE_SUPPORT_RATIO * length;
+  return length > 0 && score > 0 ? score : -Infinity;
 }
 
 function listPairs<Item>(items: Item[]): [Item, Item][] {
