@@ -1,5 +1,10 @@
 import type { CrashReporter } from '@/device/crash-reporter';
 
-export function createFakeCrashReporter(): CrashReporter {
-  return null;
+export interface FakeCrashReporter extends CrashReporter {
+  reportedErrors: unknown[];
+}
+
+export function createFakeCrashReporter(): FakeCrashReporter {
+  const reportedErrors: unknown[] = [];
+  return { reportedErrors, reportError: (error) => void reportedErrors.push(error) };
 }

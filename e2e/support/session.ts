@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { execFileSync } from 'node:child_process';
 
 import testLogins from '../../dev/test-logins.json';
 import { API_URL } from './addresses';
@@ -22,9 +23,34 @@ export async function enterSmsCode(page: Page, { phone }) {
   await codeField.fill(message.body.match(/\d{6}/)[0]);
 }
 
-export async function signIn(page: Page, login = logins.main) {
+/** Signs in, and answers the biometric opt-in if this is the advisor's first sign-in on `page`. */
+export async function signIn(page: Page, login = logins.main, { usesBiometrics = false } = {}) {
   await page.goto('/');
   await submitCredentials(page, login);
   await enterSmsCode(page, login);
-  await expect(page.getByRole('heading', { name: 'Clients' })).toBeVisible();
+  const clientsHeading = page.getByRole('heading', { name: 'Clients', exact: true });
+  const optInButton = page.getByRole('button', {
+    name: usesBiometrics ? 'Turn on Face ID' : 'Not now',
+  });
+  await expect(clientsHeading.or(optInButton)).toBeVisible();
+  if (await optInButton.isVisible()) await optInButton.click();
+  await expect(clientsHeading).toBeVisible();
+}
+
+/** Types the current RFC 6238 code of `totpSecret`, as an authenticator app shows it. */
+export async function enterAuthenticatorCode(page: Page, { totpSecret }) {
+  const script = 'import pyotp, sys; print(pyotp.TOTP(sys.argv[1]).now())';
+  const code = execFileSync('server/.venv/bin/python', ['-c', script, totpSecret]);
+  await page.getByLabel('6-digit code').fill(String(code).trim());
+}
+
+/** Sends the app to the background for `minutes`, during which no timer fires. */
+export async function resumeAfterMinutes(page: Page, minutes) {
+  await page.evaluate(() => window.device.lifecycle.setActive(false));
+  await page.getByLabel('Content hidden').waitFor();
+  await page.evaluate((offsetMs) => {
+    const readClock = Date.now;
+    Date.now = () => readClock() + offsetMs;
+    window.device.lifecycle.setActive(true);
+  }, minutes * 60_000);
 }

@@ -3,44 +3,42 @@ import { create, isAxiosError, type AxiosInstance } from 'axios';
 import type { Dependencies } from '@/device/dependencies';
 
 import { toApiError } from './errors';
-import type { Schemas } from './types';
+import { addSessionInterceptors, type SessionOptions } from './session-interceptors';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-/** The session's secrets. They stay out of the Redux state. */
-export interface Credentials {
-  tokens: Schemas['TokenPair'] | null;
-}
-
-interface ApiClientOptions {
-  credentials: Credentials;
+interface ApiClientOptions extends SessionOptions {
   onReachabilityChange: (isServerReachable: boolean) => void;
 }
 
-export function createApiClient(
-  { apiUrl, httpAdapter }: Dependencies,
-  { credentials, onReachabilityChange }: ApiClientOptions,
-): AxiosInstance {
-  const client = create({ baseURL: apiUrl, adapter: httpAdapter, timeout: REQUEST_TIMEOUT_MS });
+/** Both clients reject with an `ApiError`. Only `api` sends and renews the access token. */
+export function createApiClients(
+  { apiUrl, httpAdapter }: Pick<Dependencies, 'apiUrl' | 'httpAdapter'>,
+  { onReachabilityChange, ...sessionOptions }: ApiClientOptions,
+): { api: AxiosInstance; publicApi: AxiosInstance } {
+  function createClient(): AxiosInstance {
+    const client = create({ baseURL: apiUrl, adapter: httpAdapter, timeout: REQUEST_TIMEOUT_MS });
+    client.interceptors.response.use(
+      (response) => {
+        onReachabilityChange(true);
+        return response;
+      },
+      (error: unknown) => {
+        if (isAxiosError(error) && error.code !== 'ERR_CANCELED') {
+          onReachabilityChange(error.response !== undefined);
+        }
+        throw error;
+      },
+    );
+    return client;
+  }
 
-  client.interceptors.request.use((config) => {
-    if (credentials.tokens)
-      config.headers.setAuthorization(`Bearer ${credentials.tokens.accessToken}`);
-    return config;
-  });
-
-  client.interceptors.response.use(
-    (response) => {
-      onReachabilityChange(true);
-      return response;
-    },
-    (error: unknown) => {
-      if (isAxiosError(error) && error.code !== 'ERR_CANCELED') {
-        onReachabilityChange(error.response !== undefined);
-      }
-      throw toApiError(error);
-    },
-  );
-
-  return client;
+  const api = createClient();
+  const publicApi = createClient();
+  addSessionInterceptors(api, publicApi, sessionOptions);
+  // Added last, because a retry needs the request that an `AxiosError` holds.
+  for (const client of [api, publicApi]) {
+    client.interceptors.response.use(undefined, (error) => Promise.reject(toApiError(error)));
+  }
+  return { api, publicApi };
 }

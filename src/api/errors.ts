@@ -36,12 +36,22 @@ export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiEr
 export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return 'Something went wrong. Try again.';
   if (error.status === null) return 'Can’t reach your firm. Check your connection and try again.';
+  if (error.body.code === 'account_locked') return formatLockMessage(error.body.retryAfter);
+  if (error.body.code === 'sms_unavailable') {
+    return 'We couldn’t send your code. Try again, or contact your branch administrator.';
+  }
   if (error.status >= 500) return 'Your firm’s server had a problem. Try again in a moment.';
-  if (error.status === 429) return `Too many requests. Try again in ${formatRetryDelay(error)}.`;
+  if (error.status === 429)
+    return `Too many requests. Try again in ${formatRetryDelay(error.body.retryAfter)}.`;
   return 'That didn’t go through. Try again.';
 }
 
+export function formatLockMessage(remainingSeconds?: number | null): string {
+  const delay = formatRetryDelay(remainingSeconds);
+  return `Your account is locked after too many failed attempts. Try again in ${delay}.`;
+}
+
 /** "15 minutes" */
-export function formatRetryDelay(error: ApiError): string {
-  return formatCount(Math.ceil((error.body.retryAfter ?? 60) / 60), 'minute');
+function formatRetryDelay(seconds?: number | null): string {
+  return formatCount(Math.ceil((seconds ?? 60) / 60), 'minute');
 }

@@ -1,1 +1,4 @@
-export type CrashReporter = unknown;
+/** Uncaught errors are reported without a call. */
+export interface CrashReporter {
+  reportError(error: unknown): void;
+}

@@ -1,1 +1,4 @@
-export type ScreenPrivacy = unknown;
+export interface ScreenPrivacy {
+  /** Hides the app's content in the app switcher. Android also blocks screenshots and recording. */
+  enableProtection(): Promise<void>;
+}

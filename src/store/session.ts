@@ -1,47 +1,96 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Schemas } from '@/api/types';
+import type { ClockReading } from '@/domain/session-limits';
 
 import { useAppSelector } from './hooks';
-import type { AppThunk } from './store';
+import type { AppState, AppThunk } from './store';
 
-interface SessionState {
-  status: 'signedOut' | 'active';
-  advisor: Schemas['Advisor'] | null;
-  challenge: Schemas['Challenge'] | null;
+export type EndReason =
+  'signOut' | 'expired' | 'revoked' | 'clockRolledBack' | 'biometricsChanged' | 'unlockRefused';
+
+/** A session that is active or locked. Its secrets are in `Credentials`. */
+export interface Session {
+  advisor: Schemas['Advisor'];
+  /** False when a lock needs the password and a code. */
+  canUnlock: boolean;
+  expiresAt: number;
+  lastActivity: ClockReading;
 }
 
-const initialState: SessionState = { status: 'signedOut', advisor: null, challenge: null };
+export type PendingChallenge = Schemas['Challenge'] & { resendAvailableAt: number };
+
+export type OptInReason = 'firstSignIn' | 'biometricsChanged';
+
+interface SessionState {
+  status: 'restoring' | 'signedOut' | 'locked' | 'active';
+  current: Session | null;
+  /** Why the session locked or ended. Null at launch. */
+  closeReason: EndReason | 'inactivity' | null;
+  /** The newest sign-in or step-up challenge. */
+  challenge: PendingChallenge | null;
+  /** Set while the biometric opt-in awaits an answer. */
+  optInReason: OptInReason | null;
+}
+
+const initialState: SessionState = {
+  status: 'restoring',
+  current: null,
+  closeReason: null,
+  challenge: null,
+  optInReason: null,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    setChallenge(state, action: PayloadAction<Schemas['Challenge']>) {
-      state.challenge = action.payload;
+    setRestored: (_state, { payload }: PayloadAction<Session | null>): SessionState => ({
+      ...initialState,
+      status: payload ? 'locked' : 'signedOut',
+      current: payload,
+    }),
+    setActive: (
+      _state,
+      { payload }: PayloadAction<{ current: Session; optInReason: OptInReason | null }>,
+    ): SessionState => ({ ...initialState, ...payload, status: 'active' }),
+    setLocked: ({ current }): SessionState => ({
+      ...initialState,
+      status: 'locked',
+      current,
+      closeReason: 'inactivity',
+    }),
+    setEnded: (_state, { payload }: PayloadAction<EndReason>): SessionState => ({
+      ...initialState,
+      status: 'signedOut',
+      closeReason: payload,
+    }),
+    updateSession(state, { payload }: PayloadAction<Partial<Session>>) {
+      if (state.current) Object.assign(state.current, payload);
     },
-    activateSession(state, action: PayloadAction<Schemas['Advisor']>) {
-      state.status = 'active';
-      state.advisor = action.payload;
+    setBiometricsEnabled({ current }, { payload }: PayloadAction<boolean>) {
+      if (!current) return;
+      current.canUnlock = payload;
+      current.advisor.biometricEnabled = payload;
+    },
+    setChallenge: {
+      prepare: (challenge: Schemas['Challenge']) => ({
+        payload: { ...challenge, resendAvailableAt: Date.now() + challenge.resendAfter * 1000 },
+      }),
+      reducer(state, { payload }: PayloadAction<PendingChallenge>) {
+        state.challenge = payload;
+      },
+    },
+    dismissOptIn(state) {
+      state.optInReason = null;
     },
   },
 });
 
-export function startSignIn(request: Schemas['LoginRequest']): AppThunk {
-  return async (dispatch, _getState, { api }) => {
-    const { data } = await api.post<Schemas['Challenge']>('/auth/login', request);
-    dispatch(sessionSlice.actions.setChallenge(data));
-  };
-}
+export const sessionActions = sessionSlice.actions;
 
-export function completeSignIn(code: string): AppThunk {
-  return async (dispatch, getState, { api, cache, credentials, dependencies }) => {
-    const challengeId = getState().session.challenge?.challengeId;
-    const { data } = await api.post<Schemas['SignInResult']>('/auth/verify', { challengeId, code });
-    credentials.tokens = data;
-    await cache.open(await dependencies.cryptography.createKey());
-    dispatch(sessionSlice.actions.activateSession(data.advisor));
-  };
+export function selectIsUnlockable({ session }: AppState): boolean {
+  return session.status === 'locked' && session.current?.canUnlock === true;
 }
 
 /**
@@ -50,14 +99,20 @@ export function completeSignIn(code: string): AppThunk {
  */
 export function fetchAccessToken(): AppThunk<string> {
   return async (_dispatch, _getState, { api }) => {
-    const { config } = await api.get('/me');
-    return String(config.headers.getAuthorization()).replace('Bearer ', '');
+    const { accessToken } = (await api.get('/me')).config;
+    if (!accessToken) throw new Error('fetchAccessToken requires an active session');
+    return accessToken;
   };
 }
 
-/** The signed-in advisor, for screens under the signed-in layout. */
+/** The current session, for screens that a route guard shows only while there is one. */
+export function useSession<Selected>(selectValue: (session: Session) => Selected): Selected {
+  return useAppSelector(({ session }) => {
+    if (!session.current) throw new Error('useSession requires an active or locked session');
+    return selectValue(session.current);
+  });
+}
+
 export function useAdvisor(): Schemas['Advisor'] {
-  const advisor = useAppSelector((state) => state.session.advisor);
-  if (!advisor) throw new Error('useAdvisor requires a signed-in session');
-  return advisor;
+  return useSession((session) => session.advisor);
 }

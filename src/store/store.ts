@@ -8,9 +8,10 @@ import {
 } from '@reduxjs/toolkit';
 import type { AxiosInstance } from 'axios';
 
-import type { Credentials } from '@/api/client';
+import type { Credentials } from '@/api/credentials';
 import type { Dependencies } from '@/device/dependencies';
 import type { OfflineCache } from '@/storage/offline-cache';
+import type { SessionStorage } from '@/storage/session-storage';
 
 import { connectivitySlice } from './connectivity';
 import { preferencesSlice } from './preferences';
@@ -24,6 +25,9 @@ export interface Services {
   cache: OfflineCache;
   credentials: Credentials;
   dependencies: Dependencies;
+  /** For the routes that take no access token. It never refreshes or retries. */
+  publicApi: AxiosInstance;
+  sessionStorage: SessionStorage;
 }
 
 export type AppState = ReturnType<typeof reducer>;

@@ -6,7 +6,9 @@ import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 
 import { ApplicationProvider, createApplication } from '@/application';
-import { completeSignIn, startSignIn } from '@/store/session';
+import { enableBiometrics } from '@/store/biometric-unlock';
+import { sessionActions } from '@/store/session';
+import { completeSignIn, startSignIn } from '@/store/sign-in';
 
 import { httpTransport } from './http-transport';
 
@@ -37,10 +39,18 @@ export function launchApp(url = '/') {
   return renderApplication(createApplication(device), url);
 }
 
-/** Signs in without the screens, then shows `url` through the real router. */
-export async function launchSignedIn(url = '/') {
+/** Signs in and answers the biometric opt-in, without rendering. */
+export async function createSignedInApplication({ usesBiometrics = false } = {}) {
   const application = createApplication(device);
-  await application.store.dispatch(startSignIn({ userId: 'jwhitfield', password: 'password' }));
-  await application.store.dispatch(completeSignIn('123456'));
-  return renderApplication(application, url);
+  const { dispatch } = application.store;
+  await dispatch(startSignIn({ userId: 'jwhitfield', password: 'password' }));
+  await dispatch(completeSignIn('123456'));
+  if (usesBiometrics) await dispatch(enableBiometrics());
+  dispatch(sessionActions.dismissOptIn());
+  return application;
+}
+
+/** Signs in without the screens, then shows `url` through the real router. */
+export async function launchSignedIn(url = '/', { usesBiometrics = false } = {}) {
+  return renderApplication(await createSignedInApplication({ usesBiometrics }), url);
 }

@@ -1,21 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { ScreenLayout } from '@/components/ui/screen-layout';
-import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
-import { TextField } from '@/components/ui/text-field';
-import { useAppDispatch } from '@/store/hooks';
-import { completeSignIn } from '@/store/session';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { completeSignIn } from '@/store/sign-in';
 
-export function SecondFactorScreen(): ReactElement {
+import { CodeForm } from './components/code-form';
+
+export function SecondFactorScreen(): ReactElement | null {
   const dispatch = useAppDispatch();
-  return (
-    <ScreenLayout title="Verify it’s you">
-      <ScreenScrollView>
-        <TextField
-          label="6-digit code"
-          onChangeText={(code) => code.length === 6 && dispatch(completeSignIn(code))}
-        />
-      </ScreenScrollView>
-    </ScreenLayout>
-  );
+  const challenge = useAppSelector(({ session }) => session.challenge);
+  if (!challenge) return null;
+  return <CodeForm challenge={challenge} onSubmit={(code) => dispatch(completeSignIn(code))} />;
 }

@@ -1,0 +1,1 @@
+export { StepUpScreen as default } from '@/features/auth/step-up-screen';

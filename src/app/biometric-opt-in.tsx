@@ -1,0 +1,1 @@
+export { BiometricOptInScreen as default } from '@/features/auth/biometric-opt-in-screen';
