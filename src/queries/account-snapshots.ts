@@ -1,31 +1,40 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 
-import { useApi } from '@/api/context';
 import type { Schemas } from '@/api/types';
 
-import { useCachedQuery } from './cached-query';
-import type { DataQuery } from './data-query';
+import {
+  createCachedQueryOptions,
+  useCachedQuery,
+  useCacheServices,
+  type ResourceLocation,
+} from './cached-query';
+import { combineDataQueries, type DataQuery } from './data-query';
 
 type AccountSnapshot = Schemas['AccountSnapshot'];
 
-/** An account's positions, balance, history, and recent activity and orders. */
-export function useAccountSnapshot(accountId: string): DataQuery<AccountSnapshot> {
-  return useCachedQuery({
+export function getSnapshotLocation(accountId: string): ResourceLocation {
+  return {
     queryKey: ['account-snapshots', accountId],
     path: `/accounts/${encodeURIComponent(accountId)}/snapshot`,
-  });
+  };
+}
+
+export function isSnapshotPath(path: string): boolean {
+  return path.startsWith('/accounts/') && path.endsWith('/snapshot');
+}
+
+/** An account's positions, balance, history, and recent activity and orders. */
+export function useAccountSnapshot(accountId: string): DataQuery<AccountSnapshot> {
+  return useCachedQuery(getSnapshotLocation(accountId));
 }
 
 /** The snapshots in the order of `accountIds`. `data` is undefined until all have loaded. */
 export function useAccountSnapshots(accountIds: string[]): DataQuery<AccountSnapshot[]> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['account-snapshots', accountIds],
-    queryFn: () =>
-      Promise.all(
-        accountIds.map(
-          async (id) => (await api.get<AccountSnapshot>(`/accounts/${id}/snapshot`)).data,
-        ),
-      ),
+  const services = useCacheServices();
+  return useQueries({
+    queries: accountIds.map((accountId) =>
+      createCachedQueryOptions<AccountSnapshot>(services, getSnapshotLocation(accountId)),
+    ),
+    combine: combineDataQueries<AccountSnapshot>,
   });
 }

@@ -1,8 +1,20 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+
+import { hasErrorCode } from '@/api/errors';
+
+import { useCacheExpiry } from './cache-eviction';
+import { SyncStatusContext } from './sync-status';
+import { useBackgroundSync } from './use-background-sync';
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({
+      // Data survives a failed refetch, unless the advisor no longer has access to it.
+      onError(error, query) {
+        if (hasErrorCode(error, 'not_found')) query.setState({ data: undefined, dataUpdatedAt: 0 });
+      },
+    }),
     defaultOptions: {
       // Offline requests fail at once instead of pausing, so that every screen has a state to show.
       queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, staleTime: 30_000 },
@@ -12,9 +24,18 @@ function createQueryClient(): QueryClient {
   });
 }
 
-/** Holds server data while a session is active. Unmounting it clears that data from memory. */
+function SyncProvider({ children }: { children: ReactNode }): ReactElement {
+  useCacheExpiry();
+  return <SyncStatusContext value={useBackgroundSync()}>{children}</SyncStatusContext>;
+}
+
+/** Holds and syncs server data while a session is active. Unmounting clears it from memory. */
 export function QueryProvider({ children }: { children: ReactNode }): ReactElement {
   const [queryClient] = useState(createQueryClient);
   useEffect(() => () => queryClient.clear(), [queryClient]);
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <SyncProvider>{children}</SyncProvider>
+    </QueryClientProvider>
+  );
 }

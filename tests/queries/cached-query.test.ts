@@ -1,0 +1,206 @@
+import { buildAccountSnapshot } from '@dev/fake-api/responses/accounts';
+import { act, waitFor } from '@testing-library/react-native';
+import { api, device } from '@tests/support/application';
+import { advanceClock, launchHook, setConnected, suspendApp } from '@tests/support/queries';
+import { AxiosError } from 'axios';
+
+import { useAccountSnapshot, useAccountSnapshots } from '@/queries/account-snapshots';
+import { useCachedQuery } from '@/queries/cached-query';
+import { useIsOffline } from '@/store/connectivity';
+
+const ROUTE = 'GET /accounts/{account_id}/snapshot';
+const PATH = '/accounts/11/snapshot';
+const HOUR_MS = 60 * 60 * 1000;
+const snapshot = buildAccountSnapshot();
+const changedSnapshot = buildAccountSnapshot({ positions: [] });
+
+function useAccount() {
+  const { data, dataUpdatedAt, error, refetch } = useAccountSnapshot('11');
+  return { data, dataUpdatedAt, error, refetch, isOffline: useIsOffline() };
+}
+
+async function launchLoadedAccount() {
+  const hook = await launchHook(useAccount);
+  await waitFor(() => expect(hook.result.current.data).toEqual(snapshot));
+  return hook;
+}
+
+/** Caches the account in a launch that ended an hour ago, and returns the row's time. */
+async function cacheAccount() {
+  const { store, unmount } = await launchLoadedAccount();
+  const { fetchedAt } = await store.read(PATH);
+  await unmount();
+  advanceClock(HOUR_MS);
+  return fetchedAt;
+}
+
+beforeEach(() => api.respond(ROUTE, snapshot));
+
+test('shows a cached account before any network response', async () => {
+  await cacheAccount();
+  api.fail(ROUTE, 'hang');
+  api.fail('GET /clients', 'hang');
+
+  const { result } = await launchLoadedAccount();
+
+  expect(result.current.error).toBeNull();
+});
+
+test('offline, the data has the time at which it was fetched', async () => {
+  const fetchedAt = await cacheAccount();
+  await setConnected(false);
+
+  const { result } = await launchHook(useAccount);
+
+  await waitFor(() => expect(result.current.error).not.toBeNull());
+  expect(result.current).toMatchObject({ data: snapshot, dataUpdatedAt: fetchedAt });
+});
+
+test('a 304 renews the time of the data and of its row', async () => {
+  const relaunchTime = (await cacheAccount()) + HOUR_MS;
+
+  const { result, store } = await launchHook(useAccount);
+
+  await waitFor(() => expect(result.current.dataUpdatedAt).toBeGreaterThanOrEqual(relaunchTime));
+  const row = await store.read(PATH);
+  expect(api.getRequests(ROUTE).at(-1).headers['if-none-match']).toBe(row.etag);
+  expect(row.fetchedAt).toBeGreaterThanOrEqual(relaunchTime);
+  expect(result.current.data).toEqual(snapshot);
+});
+
+test('a changed body replaces the data and its row', async () => {
+  await cacheAccount();
+  api.respond(ROUTE, changedSnapshot);
+
+  const { result, store } = await launchHook(useAccount);
+
+  await waitFor(() => expect(result.current.data).toEqual(changedSnapshot));
+  expect((await store.read(PATH)).body).toEqual(changedSnapshot);
+});
+
+test('a 404 removes the data and its row', async () => {
+  await cacheAccount();
+  api.fail(ROUTE, { status: 404, code: 'not_found' });
+
+  const { result, store } = await launchHook(useAccount);
+
+  await waitFor(() => expect(result.current.error).toMatchObject({ status: 404 }));
+  expect(result.current).toMatchObject({ data: undefined, dataUpdatedAt: 0 });
+  expect(await store.read(PATH)).toBeNull();
+});
+
+test('the data and its time survive a failed refetch', async () => {
+  const { result } = await launchLoadedAccount();
+  const { dataUpdatedAt } = result.current;
+  api.fail(ROUTE, { status: 500 });
+
+  await act(() => result.current.refetch());
+
+  await waitFor(() => expect(result.current.error).toMatchObject({ status: 500 }));
+  expect(result.current).toMatchObject({ data: snapshot, dataUpdatedAt });
+});
+
+test('data that expires while on screen leaves memory and disk', async () => {
+  const { result, store } = await launchLoadedAccount();
+  await setConnected(false);
+
+  await suspendApp(25 * HOUR_MS);
+
+  await waitFor(() => expect(result.current.data).toBeUndefined());
+  expect(await store.listPaths()).toEqual([]);
+});
+
+test('an account loads although the cache cannot store it', async () => {
+  device.sqlite.isDiskFull = true;
+
+  const { result } = await launchLoadedAccount();
+
+  expect(result.current.error).toBeNull();
+});
+
+test('the parameters are part of the request and of the row', async () => {
+  const { result, store } = await launchHook(
+    () => useCachedQuery({ queryKey: ['test'], path: PATH, params: { text: 'a&b' } }).data,
+  );
+
+  await waitFor(() => expect(result.current).toBeDefined());
+  expect(api.getRequests(ROUTE)[0].url.searchParams.get('text')).toBe('a&b');
+  expect(await store.listPaths()).toContain(`${PATH}?text=a%26b`);
+});
+
+describe('several accounts', () => {
+  test('are as old as the oldest', async () => {
+    const fetchedAt = await cacheAccount();
+    api.respond(ROUTE, ({ pathParameters }) =>
+      pathParameters.account_id === '11' ? new Promise(() => {}) : changedSnapshot,
+    );
+
+    const { result } = await launchHook(() => useAccountSnapshots(['12', '11']));
+
+    await waitFor(() => expect(result.current.data).toEqual([changedSnapshot, snapshot]));
+    expect(result.current.dataUpdatedAt).toBe(fetchedAt);
+  });
+
+  test('have no data while one is missing', async () => {
+    await cacheAccount();
+    await setConnected(false);
+
+    const { result } = await launchHook(() => useAccountSnapshots(['11', '12']));
+
+    await waitFor(() => expect(result.current.error).not.toBeNull());
+    expect(result.current.data).toBeUndefined();
+  });
+});
+
+describe('reconnecting', () => {
+  test('leaving airplane mode refetches', async () => {
+    await setConnected(false);
+    const { result } = await launchHook(useAccount);
+    await waitFor(() => expect(result.current.error).not.toBeNull());
+
+    await setConnected(true);
+
+    await waitFor(() => expect(result.current).toMatchObject({ data: snapshot, isOffline: false }));
+  });
+
+  test('a server that answers again ends the offline state and refetches', async () => {
+    api.fail(ROUTE, 'disconnect');
+    api.fail('GET /clients', 'disconnect');
+    const { result } = await launchHook(useAccount);
+    await waitFor(() => expect(result.current.error).not.toBeNull());
+    await waitFor(() => expect(api.getRequests('GET /clients')).toHaveLength(1));
+
+    api.recover(ROUTE);
+    api.recover('GET /clients');
+
+    await waitFor(() => expect(result.current).toMatchObject({ data: snapshot, isOffline: false }));
+    expect(api.getRequests('GET /health')).toHaveLength(1);
+  });
+});
+
+describe('the server probe', () => {
+  beforeEach(() =>
+    jest.useFakeTimers({ now: 0, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] }),
+  );
+  afterEach(() => jest.useRealTimers());
+
+  /** Returns the times of the first six probes, in seconds, while every other request fails. */
+  async function recordProbeTimes({ isProbeAnswered }) {
+    const probeTimes = [];
+    device.httpAdapter = async (config) => {
+      const isProbe = config.url === '/health';
+      if (isProbe) probeTimes.push(Math.round(Date.now() / 1000));
+      if (!isProbe || !isProbeAnswered)
+        throw new AxiosError('Network Error', 'ERR_NETWORK', config);
+      return { status: 200, statusText: 'OK', data: {}, headers: {}, config };
+    };
+    const { unmount } = await launchHook(useAccount);
+    while (Date.now() < 100_000) await act(() => jest.advanceTimersToNextTimerAsync());
+    await unmount();
+    return probeTimes.slice(0, 6);
+  }
+
+  test.each([false, true])('backs off to 30 seconds (answered: %s)', async (isProbeAnswered) => {
+    expect(await recordProbeTimes({ isProbeAnswered })).toEqual([2, 6, 14, 30, 60, 90]);
+  });
+});

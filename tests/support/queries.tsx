@@ -1,0 +1,52 @@
+import { act, renderHook } from '@testing-library/react-native';
+
+import { ApplicationProvider, createApplication } from '@/application';
+import { QueryProvider } from '@/queries/query-provider';
+import { useDeviceConnectivity } from '@/queries/use-device-connectivity';
+
+import { device } from './application';
+
+const CACHE_KEY = 'c3'.repeat(32);
+const getRealTime = Date.now;
+
+let clockOffsetMs;
+
+beforeEach(() => {
+  clockOffsetMs = 0;
+  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + clockOffsetMs);
+});
+
+/** Moves the phone's clock. Timers keep running in real time. */
+export function advanceClock(durationMs) {
+  clockOffsetMs += durationMs;
+}
+
+export async function setConnected(isConnected) {
+  await act(() => device.network.setConnected(isConnected));
+}
+
+/** Sends the app to the background, and resumes it `durationMs` later. */
+export async function suspendApp(durationMs) {
+  await act(() => device.lifecycle.setActive(false));
+  advanceClock(durationMs);
+  await act(() => device.lifecycle.setActive(true));
+}
+
+function DataLayer({ children }) {
+  useDeviceConnectivity();
+  return <QueryProvider>{children}</QueryProvider>;
+}
+
+/** Launches the data layer with no screen. Each launch in a test opens the same cache file. */
+export async function launchHook<Result>(useResult: () => Result) {
+  const application = createApplication(device);
+  await application.cache.open(CACHE_KEY);
+  const hook = await renderHook(useResult, {
+    wrapper: ({ children }) => (
+      <ApplicationProvider application={application}>
+        <DataLayer>{children}</DataLayer>
+      </ApplicationProvider>
+    ),
+  });
+  return { ...hook, store: application.cache.getStore() };
+}
