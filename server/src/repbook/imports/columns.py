@@ -7,7 +7,7 @@ from repbook.imports.amounts import parse_money, parse_quantity
 from repbook.imports.text import normalize_label
 
 NULL_MARKERS = frozenset(
-    {"", "-", "--", "---", "\N{EN DASH}", "\N{EM DASH}", "N/A", "n/a", "#N/A", "NULL", "null"}
+    {"", "-", "--", "---", "\N{EN DASH}", "\N{EM DASH}", "N/A", "n/a", "NULL", "null"}
 )
 
 

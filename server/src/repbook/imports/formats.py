@@ -29,8 +29,8 @@ ACCOUNT_NUMBER = Column(
     is_required=True,
 )
 CLIENT_ID = Column("client_id", parse_identifier, ("client number", "client #"), is_required=True)
-SYMBOL_ALIASES = ("ticker", "ticker symbol", "symbol/cusip", "cusip")
-QUANTITY_ALIASES = ("qty", "qty (quantity)", "shares")
+SYMBOL_HEADERS = ("ticker", "ticker symbol", "symbol/cusip", "cusip")
+QUANTITY_HEADERS = ("qty", "qty (quantity)", "shares")
 
 CLIENT_COLUMNS = (
     CLIENT_ID,
@@ -68,7 +68,7 @@ BALANCE_COLUMNS = (
 POSITION_COLUMNS = (
     ACCOUNT_NUMBER,
     Column(
-        "symbol", parse_symbol, SYMBOL_ALIASES, max_length=40, is_required=True, is_nullable=True
+        "symbol", parse_symbol, SYMBOL_HEADERS, max_length=40, is_required=True, is_nullable=True
     ),
     Column(
         "market_value",
@@ -78,7 +78,7 @@ POSITION_COLUMNS = (
         is_nullable=True,
     ),
     Column("description", str, ("security description", "investment name"), max_length=255),
-    Column("quantity", parse_quantity, QUANTITY_ALIASES),
+    Column("quantity", parse_quantity, QUANTITY_HEADERS),
     Column("price", parse_quantity, ("last price", "share price")),
     Column("day_change", parse_money, ("today's gain/loss dollar", "day chng $ (day change $)")),
     Column("cost_basis", parse_money, ("cost basis total", "total cost")),
@@ -97,7 +97,7 @@ ACTIVITY_COLUMNS = (
     Column("amount", parse_money, ("net amount",), is_required=True, is_nullable=True),
     Column("activity_id", parse_identifier, ("transaction id",)),
     Column("status", parse_activity_status),
-    Column("symbol", parse_symbol, SYMBOL_ALIASES, max_length=40),
+    Column("symbol", parse_symbol, SYMBOL_HEADERS, max_length=40),
     Column("settle_date", parse_date, ("settlement date",)),
     Column("description", str, ("transaction description", "security description"), max_length=500),
 )
@@ -105,9 +105,9 @@ ACTIVITY_COLUMNS = (
 ORDER_COLUMNS = (
     ACCOUNT_NUMBER,
     Column("order_id", parse_identifier, ("order number", "order #"), is_required=True),
-    Column("symbol", parse_symbol, SYMBOL_ALIASES, max_length=40, is_required=True),
+    Column("symbol", parse_symbol, SYMBOL_HEADERS, max_length=40, is_required=True),
     Column("side", parse_order_side, ("action",), is_required=True),
-    Column("quantity", parse_quantity, QUANTITY_ALIASES, is_required=True),
+    Column("quantity", parse_quantity, QUANTITY_HEADERS, is_required=True),
     Column("order_type", parse_order_type, ("type",), is_required=True),
     Column("status", parse_order_status, ("order status",), is_required=True),
     Column("placed_at", parse_timestamp, ("order time", "order date"), is_required=True),

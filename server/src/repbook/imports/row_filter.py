@@ -6,7 +6,7 @@ from collections.abc import Iterable, Iterator
 from repbook.imports.columns import NULL_MARKERS
 from repbook.imports.header import Header
 from repbook.imports.report import ErrorLog, FileReport, InputError
-from repbook.imports.vocabulary import TOTAL_LABELS
+from repbook.imports.vocabulary import PENDING_ACTIVITY_SYMBOL, TOTAL_LABELS
 
 NumberedRow = tuple[int, list[str]]
 
@@ -36,11 +36,11 @@ class RowFilter:
             if label is None:
                 continue
             if cells == self._header.cells:
-                self._report.skips_by_reason["repeated header"].add_line(line_number)
+                self._add_skip(line_number, "repeated header")
             elif label.upper().rstrip(":") in TOTAL_LABELS and self._lacks_keys(cells, label):
-                self._report.skips_by_reason["total row"].add_line(line_number)
+                self._add_skip(line_number, "total row")
             elif _PROSE.match(label) and self._is_note(cells):
-                self._report.skips_by_reason["text below the table"].add_line(line_number)
+                self._add_skip(line_number, "text below the table")
                 note_line_number = note_line_number or line_number
             else:
                 if note_line_number:
@@ -49,6 +49,9 @@ class RowFilter:
                     note_line_number = None
                 if self._is_aligned(cells):
                     yield line_number, cells
+                elif PENDING_ACTIVITY_SYMBOL in map(str.upper, cells):
+                    # Brokerages write this summary with fewer cells than a position.
+                    self._add_skip(line_number, "Pending Activity summary")
                 else:
                     self._add_error(line_number, self._describe_misalignment(cells))
 
@@ -87,6 +90,9 @@ class RowFilter:
             f"the row has {len(cells)} cells, but {comparison}; give each row one cell per column "
             f"and quote values that contain {self._header.delimiter!r}"
         )
+
+    def _add_skip(self, line_number: int, reason: str) -> None:
+        self._report.skips_by_reason[reason].add_line(line_number)
 
     def _add_error(self, line_number: int, message: str) -> None:
         self._error_log.add_error(InputError(self._report.path, message, line_number))

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass, field
+from datetime import timedelta
 from decimal import Decimal
 from pathlib import Path
 from typing import NamedTuple
@@ -9,14 +10,14 @@ from typing import NamedTuple
 from sqlalchemy import select
 
 from repbook.accounts.models import ACCOUNT_NUMBER_PURPOSE, Account
-from repbook.clock import get_current_time
+from repbook.clock import get_current_time, get_eastern_date
 from repbook.context import get_cipher
 from repbook.database import db
 from repbook.imports.report import ErrorLog, FileReport, InputError
 from repbook.imports.staging import StagingTable, split_batches
 from repbook.imports.table_reader import CellError, Record, SkipRow, TableReader
 
-ROW_BATCH_SIZE = 5_000
+ROW_BATCH_SIZE = 1_000
 LOST_ZEROS_MESSAGE = "has lost its leading zeros; export the column as text"
 
 
@@ -82,6 +83,8 @@ class ImportRun:
     def __init__(self, options: ImportOptions) -> None:
         self.options = options
         self.started_at = get_current_time()
+        # An evening export that is dated in UTC carries tomorrow's date.
+        self._max_date = get_eastern_date(self.started_at) + timedelta(days=1)
         self.error_log = ErrorLog()
         self.accounts = AccountIndex()
         self.summary_inputs = SummaryInputs()
@@ -94,6 +97,13 @@ class ImportRun:
         # Updates of clients and accounts wait until just before the commit, because their
         # exclusive row locks block deposits.
         self.deferred_updates: list[StagingTable] = []
+
+    def get_implied_account_ids(self) -> set[int]:
+        """Return the accounts that a file covers even if none of its rows names them."""
+        if self.options.is_full_snapshot:
+            return self.accounts.get_ids()
+        account_id = self.accounts.find_id(self.options.account_number or "")
+        return {account_id} if account_id else set()
 
     def resolve_account_id(self, record: Record) -> int:
         default_number = self.options.account_number or ""
@@ -112,6 +122,10 @@ class ImportRun:
         padded_numbers = ("0" * zero_count + unknown_number for zero_count in range(1, 9))
         if unknown_number.isdigit() and any(map(self.accounts.find_id, padded_numbers)):
             raise CellError("account_number", LOST_ZEROS_MESSAGE)
+
+    def validate_past_date(self, record: Record, column_name: str) -> None:
+        if record[column_name] and record[column_name] > self._max_date:
+            raise CellError(column_name, "is in the future")
 
     def stage_file(
         self, reader: TableReader, convert_record: Callable[[Record], Record], table: StagingTable

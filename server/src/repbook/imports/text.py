@@ -7,6 +7,8 @@ from enum import StrEnum
 from functools import lru_cache
 from typing import TypeVar
 
+from repbook.imports.vocabulary import SYMBOL_ALIASES
+
 Value = TypeVar("Value")
 
 _SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+E\+?|E\+)\d+", re.IGNORECASE)
@@ -15,7 +17,7 @@ _FORMATTED_INTEGER = re.compile(r"\d+\.0+|\d{1,3}(?:,\d{3})+(?:\.0+)?")
 _SPREADSHEET_TEXT = re.compile(r"""="(.+)"|'(.+)""")
 _SPACE_OR_CONTROL = re.compile(r"\r\n|[\s\x00-\x1f\x7f-\x9f]")
 _INVISIBLE_CHARACTER = re.compile(r"[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]")
-_ACCOUNT_NUMBER = re.compile(r"[A-Z0-9]{4,}")
+_ACCOUNT_NUMBER = re.compile(r"(?!XXXX)[A-Z0-9]{4,64}")
 _SHARE_CLASS = re.compile(r"^([A-Z]{1,5})[-/ ]([A-Z])$")
 
 
@@ -53,9 +55,9 @@ def parse_account_number(text: str) -> str:
 def parse_symbol(text: str) -> str:
     """Drop the hyphen that marks an option, and write a share class as quotes do: BRK.B."""
     symbol = parse_identifier(text).upper().lstrip("- ")
-    if not symbol:
-        raise ValueError("is not a symbol")
-    return _SHARE_CLASS.sub(r"\1.\2", symbol)
+    if not symbol or not symbol.isascii():
+        raise ValueError("is not a symbol of ASCII characters")
+    return SYMBOL_ALIASES.get(symbol) or _SHARE_CLASS.sub(r"\1.\2", symbol)
 
 
 def create_choice_parser(values_by_label: Mapping[str, Value]) -> Callable[[str], Value]:

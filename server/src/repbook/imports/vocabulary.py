@@ -59,6 +59,9 @@ ACTION_PHRASES = {
 }
 EMPTY_DESCRIPTIONS = frozenset({"", "no description"})
 
+# Share classes that some brokerages write without a separator.
+SYMBOL_ALIASES = {"BRKA": "BRK.A", "BRKB": "BRK.B", "BFA": "BF.A", "BFB": "BF.B"}
+
 TOTAL_LABELS = frozenset(
     {
         *("TOTAL", "TOTALS", "SUBTOTAL", "SUB-TOTAL", "GRAND TOTAL", "ACCOUNT TOTAL"),

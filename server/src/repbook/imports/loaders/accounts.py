@@ -1,5 +1,7 @@
 """Accounts are upserted by full number."""
 
+from functools import cache
+
 from sqlalchemy import select
 
 from repbook.accounts.models import ACCOUNT_NUMBER_PURPOSE, Account, RestrictionType
@@ -28,6 +30,11 @@ def load_accounts(run: ImportRun, reader: TableReader) -> None:
     clients = db.session.execute(select(Client.external_id, Client.id))
     client_ids = {client.external_id: client.id for client in clients}
 
+    # Encryption is randomized, so without the cache a repeated row would differ from its first.
+    @cache
+    def encrypt_number(number: str) -> bytes:
+        return get_cipher().encrypt(number.encode(), ACCOUNT_NUMBER_PURPOSE)
+
     def convert_record(record: Record) -> Record:
         number = record["account_number"]
         if record["client_id"] in run.rejected_client_ids:
@@ -37,11 +44,13 @@ def load_accounts(run: ImportRun, reader: TableReader) -> None:
             raise CellError("client_id", "is not a known client; import it in clients first")
         if record["restriction_reason"] and record["restriction_type"] is None:
             raise CellError("restriction_reason", "needs a restriction_type")
+        # Any closing date hides the account, even a placeholder such as 2099-12-31.
+        run.validate_past_date(record, "closed_on")
         if run.accounts.find_id(number) is None:
             run.validate_leading_zeros(number)
         return record | {
             "number_digest": compute_number_digest(number),
-            "encrypted_number": get_cipher().encrypt(number.encode(), ACCOUNT_NUMBER_PURPOSE),
+            "encrypted_number": encrypt_number(number),
             "number_last4": number[-4:],
             "as_of": run.started_at,
             "client_id": client_ids[record["client_id"]],

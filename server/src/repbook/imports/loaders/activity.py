@@ -17,7 +17,7 @@ VALUE_NAMES = ("kind", "status", "amount", "symbol", "trade_date", "settle_date"
 
 
 def load_activity(run: ImportRun, reader: TableReader) -> None:
-    account_ids = run.accounts.get_ids() if run.options.is_full_snapshot else set()
+    account_ids = run.get_implied_account_ids()
     occurrence_counts: Counter[bytes] = Counter()
 
     def convert_record(record: Record) -> Record:

@@ -1,26 +1,21 @@
 """Daily balances are upserted by account and date."""
 
-from datetime import timedelta
 
 from repbook.accounts.models import DailyBalance
-from repbook.clock import get_eastern_date
 from repbook.imports.run import ImportRun
 from repbook.imports.staging import StagingTable
 from repbook.imports.summary_sources import find_accounts_with_balance_cash
-from repbook.imports.table_reader import CellError, Record, TableReader
+from repbook.imports.table_reader import Record, TableReader
 
 VALUE_NAMES = ("total", "cash", "margin", "money_market", "available_to_withdraw")
 
 
 def load_balances(run: ImportRun, reader: TableReader) -> None:
     inputs = run.summary_inputs
-    # An evening export that is dated in UTC carries tomorrow's date.
-    max_date = get_eastern_date(run.started_at) + timedelta(days=1)
 
     def convert_record(record: Record) -> Record:
         # A mistyped year would otherwise stay the account's current balance until that date.
-        if record["date"] > max_date:
-            raise CellError("date", "is in the future")
+        run.validate_past_date(record, "date")
         record["account_id"] = run.resolve_account_id(record)
         inputs.account_ids.add(record["account_id"])
         return record

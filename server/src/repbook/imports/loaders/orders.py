@@ -1,6 +1,9 @@
 """Orders are upserted by account and order ID."""
 
+from sqlalchemy import update
+
 from repbook.activity.models import Order, OrderStatus
+from repbook.database import db
 from repbook.imports.run import ImportRun
 from repbook.imports.staging import StagingTable
 from repbook.imports.table_reader import CellError, Record, TableReader
@@ -33,7 +36,19 @@ def load_orders(run: ImportRun, reader: TableReader) -> None:
             "filled_quantity": filled_quantity,
         }
 
-    table = StagingTable(Order, ["account_id", "external_id"], VALUE_NAMES, reader.absent_names)
+    # The Filled status implies a filled quantity even in a file without that column.
+    insert_only_names = reader.absent_names - {"filled_quantity"}
+    table = StagingTable(Order, ["account_id", "external_id"], VALUE_NAMES, insert_only_names)
     run.stage_file(reader, convert_record, table)
     table.remove_duplicates("account_number and order_id", reader.report, run.error_log)
+    if "filled_quantity" in reader.absent_names:
+        _keep_stored_partial_fills(table)
     run.merge_account_rows(table, reader.report)
+
+
+def _keep_stored_partial_fills(table: StagingTable) -> None:
+    db.session.execute(
+        update(table.staged)
+        .where(table.has_same_key, table.staged.c.status != OrderStatus.FILLED)
+        .values(filled_quantity=table.stored.c.filled_quantity)
+    )

@@ -38,12 +38,11 @@ def load_positions(run: ImportRun, reader: TableReader) -> None:
         Position, ["account_id", "symbol"], [*VALUE_NAMES, "row_index"], ["row_index"]
     )
     run.stage_file(reader, convert_record, table)
-    if run.options.is_full_snapshot:
-        if not inputs.cash_amounts:
-            message = "the file has no valid rows, so --full-snapshot would clear every position"
-            run.error_log.add_error(InputError(reader.report.path, message))
-        for account_id in run.accounts.get_ids():
-            inputs.cash_amounts.setdefault(account_id, CashAmounts())
+    if run.options.is_full_snapshot and not inputs.cash_amounts:
+        message = "the file has no valid rows, so --full-snapshot would clear every position"
+        run.error_log.add_error(InputError(reader.report.path, message))
+    for account_id in run.get_implied_account_ids():
+        inputs.cash_amounts.setdefault(account_id, CashAmounts())
 
     changed_account_ids = replace_positions(table, inputs.cash_amounts.keys(), reader.report)
     run.changed_account_ids |= changed_account_ids
