@@ -1,6 +1,7 @@
 import { createFakeDependencies, type FakeDependencies } from '@dev/fakes/dependencies';
 import { getAdapter } from 'axios';
 
+import { openSocketIo } from '@/device/socket';
 import { registerApplication } from '@/register-application';
 
 import { createBrowserDisk } from './browser-disk';
@@ -20,4 +21,4 @@ window.device = createFakeDependencies({
   httpTransport: getAdapter('xhr'),
 });
 
-registerApplication(window.device);
+registerApplication({ ...window.device, openSocket: openSocketIo });

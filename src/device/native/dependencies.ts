@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';
 
 import type { Dependencies } from '../dependencies';
+import { openSocketIo } from '../socket';
 import { createNativeArticleView } from './article-view';
 import { createNativeBiometrics } from './biometrics';
 import { createNativeCamera } from './camera';
@@ -18,7 +19,6 @@ import { createNativeNetwork } from './network';
 import { createNativeNotifications } from './notifications';
 import { createNativeScreenPrivacy } from './screen-privacy';
 import { createNativeSecureStore } from './secure-store';
-import { createNativeSocketOpener } from './socket';
 import { createNativeSqlite } from './sqlite';
 
 export function createNativeDependencies(): Dependencies {
@@ -40,7 +40,7 @@ export function createNativeDependencies(): Dependencies {
     linking: createNativeLinking(),
     network: createNativeNetwork(),
     notifications: createNativeNotifications(),
-    openSocket: createNativeSocketOpener(),
+    openSocket: openSocketIo,
     screenPrivacy: createNativeScreenPrivacy(),
     secureStore: createNativeSecureStore(),
     sqlite: createNativeSqlite(),

@@ -1,5 +1,54 @@
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  requestPermissionsAsync,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
+import { Platform } from 'react-native';
+
 import type { Notifications } from '../notifications';
 
+const CHANNEL_ID = 'deposit-status';
+
+/** Android shows neither its permission prompt nor a notification until a channel exists. */
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Deposit status',
+    importance: AndroidImportance.HIGH,
+  });
+}
+
 export function createNativeNotifications(): Notifications {
-  return null;
+  // Without a handler the system drops a notification while the app is open.
+  setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      // Android shows no banner for a silent notification.
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    async requestPermission() {
+      await createAndroidChannel();
+      return (await requestPermissionsAsync()).granted;
+    },
+    async showNotification({ id, title, body }) {
+      await createAndroidChannel();
+      await scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body },
+        trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
+      });
+    },
+    subscribeToPress(listener) {
+      const subscription = addNotificationResponseReceivedListener(() => listener());
+      return () => subscription.remove();
+    },
+  };
 }

@@ -1,5 +1,0 @@
-import type { OpenSocket } from '../socket';
-
-export function createNativeSocketOpener(): OpenSocket {
-  return null;
-}
