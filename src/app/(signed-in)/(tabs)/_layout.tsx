@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
 import { createTabIcon, TabBar } from '@/components/tab-bar';
+import { useAlertBadge } from '@/features/alerts/hooks/use-alert-feed';
 
 const TAB_OPTIONS = {
   clients: {
@@ -15,10 +16,11 @@ const TAB_OPTIONS = {
 };
 
 export default function TabsLayout(): ReactElement {
+  const alertBadge = useAlertBadge();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" options={TAB_OPTIONS.clients} />
-      <Tabs.Screen name="alerts" options={TAB_OPTIONS.alerts} />
+      <Tabs.Screen name="alerts" options={{ ...TAB_OPTIONS.alerts, tabBarBadge: alertBadge }} />
       <Tabs.Screen name="deposits" options={TAB_OPTIONS.deposits} />
       <Tabs.Screen name="market" options={TAB_OPTIONS.market} />
       <Tabs.Screen name="settings" options={TAB_OPTIONS.settings} />
