@@ -21,7 +21,7 @@ def create_json_response(body: ResponseBody, status: int = HTTPStatus.OK) -> Res
     if isinstance(body, BaseModel):
         content = to_json(body, by_alias=True)
     else:
-        content = orjson.dumps(body, default=str, option=orjson.OPT_UTC_Z)
+        content = orjson.dumps(body, default=str, option=orjson.OPT_NAIVE_UTC | orjson.OPT_UTC_Z)
     return Response(content, status, mimetype="application/json")
 
 

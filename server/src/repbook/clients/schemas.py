@@ -1,6 +1,6 @@
 """Request and response bodies of the client routes.
 
-The list has thousands of items, so they are typed dictionaries: models would double its time.
+The list has thousands of items, so they are typed dictionaries, which cost less than models.
 """
 
 from datetime import date, datetime
