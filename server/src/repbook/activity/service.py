@@ -1,14 +1,21 @@
 """Reading an account's activity and orders, newest first, a page at a time."""
 
+from collections.abc import Sequence
 from datetime import UTC, date, datetime, timedelta
-from typing import Annotated
+from typing import Annotated, Any
 
 from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import ColumnElement, SQLColumnExpression
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select
 
-from repbook.activity.models import Activity, Order
+from repbook.activity.models import Activity, ActivityStatus, Order
 from repbook.activity.schemas import ActivityPage, ActivityQuery, DateRangeQuery, OrderPage
-from repbook.activity.statements import ACTIVITY_STATEMENT, ORDER_STATEMENT, is_placed_since
+from repbook.activity.statements import (
+    ACTIVITY_COLUMNS,
+    ACTIVITY_ORDERING,
+    ORDER_COLUMNS,
+    ORDER_ORDERING,
+    is_placed_since,
+)
 from repbook.audit.service import commit_audit_event
 from repbook.pagination import decode_cursor, fetch_page
 from repbook.scope import get_scoped_account
@@ -20,11 +27,13 @@ Timestamp = Annotated[
 
 ACTIVITY_SORT_KEY = TypeAdapter(tuple[date, int])
 ORDER_SORT_KEY = TypeAdapter(tuple[Timestamp, int])
+ORDER_INDEX_NAME = "ix_orders_account_id_placed_at_id"
 
 
 def list_activity(advisor_id: int, account_id: int, query: ActivityQuery) -> ActivityPage:
     account = get_scoped_account(advisor_id, account_id)
-    statement = ACTIVITY_STATEMENT.where(Activity.account_id == account.id)
+    statement = _scan_account_index(ACTIVITY_COLUMNS, Activity, _choose_index(query), account.id)
+    statement = statement.order_by(*ACTIVITY_ORDERING)
     if query.from_date:
         statement = statement.where(Activity.trade_date >= query.from_date)
     if query.to_date:
@@ -43,7 +52,8 @@ def list_activity(advisor_id: int, account_id: int, query: ActivityQuery) -> Act
 
 def list_orders(advisor_id: int, account_id: int, query: DateRangeQuery) -> OrderPage:
     account = get_scoped_account(advisor_id, account_id)
-    statement = ORDER_STATEMENT.where(Order.account_id == account.id)
+    statement = _scan_account_index(ORDER_COLUMNS, Order, ORDER_INDEX_NAME, account.id)
+    statement = statement.order_by(*ORDER_ORDERING)
     if query.from_date:
         statement = statement.where(is_placed_since(query.from_date))
     if query.to_date and query.to_date < date.max:
@@ -54,6 +64,33 @@ def list_orders(advisor_id: int, account_id: int, query: DateRangeQuery) -> Orde
     page = fetch_page(statement, query.limit, ["placed_at", "id"])
     commit_audit_event("orders.list", advisor_id, account_id=account.id)
     return OrderPage(items=page.records, next_cursor=page.next_cursor)
+
+
+def _choose_index(query: ActivityQuery) -> str:
+    # An account has fewer Pending rows than rows of one kind, and nearly all rows are Settled.
+    if query.status is ActivityStatus.PENDING:
+        return "ix_activities_account_id_status_trade_date_id"
+    if query.kind:
+        return "ix_activities_account_id_kind_trade_date_id"
+    return "ix_activities_account_id_trade_date_id"
+
+
+def _scan_account_index(
+    columns: Sequence[SQLColumnExpression[Any]],
+    model: type[Activity | Order],
+    index_name: str,
+    account_id: int,
+) -> Select[*tuple[Any, ...]]:
+    """Select an account's rows by a backward range scan of `index_name`, which seeks to a cursor.
+
+    Given `account_id = ?`, MariaDB seeks by the account alone and reads every earlier page.
+    """
+    return (
+        select(*columns)
+        .with_hint(model, f"FORCE INDEX ({index_name})")
+        .where(model.account_id >= account_id, model.account_id <= account_id)
+        .order_by(model.account_id.desc())
+    )
 
 
 def _is_older_than(

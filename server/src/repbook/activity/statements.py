@@ -2,12 +2,12 @@
 
 from datetime import date, datetime, time
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement
 
 from repbook.activity.models import Activity, Order
 from repbook.clock import EASTERN
 
-ACTIVITY_STATEMENT = select(
+ACTIVITY_COLUMNS = (
     Activity.id,
     Activity.account_id,
     Activity.kind,
@@ -17,9 +17,10 @@ ACTIVITY_STATEMENT = select(
     Activity.trade_date,
     Activity.settle_date,
     Activity.description,
-).order_by(Activity.trade_date.desc(), Activity.id.desc())
+)
+ACTIVITY_ORDERING = (Activity.trade_date.desc(), Activity.id.desc())
 
-ORDER_STATEMENT = select(
+ORDER_COLUMNS = (
     Order.id,
     Order.account_id,
     Order.symbol,
@@ -31,7 +32,8 @@ ORDER_STATEMENT = select(
     Order.status,
     Order.filled_quantity.label("filled_qty"),
     Order.placed_at,
-).order_by(Order.placed_at.desc(), Order.id.desc())
+)
+ORDER_ORDERING = (Order.placed_at.desc(), Order.id.desc())
 
 
 def is_placed_since(first_date: date) -> ColumnElement[bool]:

@@ -7,7 +7,13 @@ from datetime import date, timedelta
 from sqlalchemy import func, or_, select
 
 from repbook.activity.models import Activity, ActivityStatus, Order, OrderStatus
-from repbook.activity.statements import ACTIVITY_STATEMENT, ORDER_STATEMENT, is_placed_since
+from repbook.activity.statements import (
+    ACTIVITY_COLUMNS,
+    ACTIVITY_ORDERING,
+    ORDER_COLUMNS,
+    ORDER_ORDERING,
+    is_placed_since,
+)
 from repbook.database import db
 from repbook.records import Record, fetch_grouped_records
 
@@ -50,16 +56,16 @@ def load_recent_activity(start_dates: Mapping[int, date]) -> defaultdict[int, li
         Activity.account_id.in_(account_ids) & (Activity.trade_date >= start_date)
         for start_date, account_ids in account_ids_by_date.items()
     ]
-    statement = ACTIVITY_STATEMENT.where(or_(is_pending, *date_conditions))
-    return fetch_grouped_records(statement, "account_id")
+    statement = select(*ACTIVITY_COLUMNS).where(or_(is_pending, *date_conditions))
+    return fetch_grouped_records(statement.order_by(*ACTIVITY_ORDERING), "account_id")
 
 
 def load_recent_orders(
     account_ids: Sequence[int], first_date: date
 ) -> defaultdict[int, list[Record]]:
     """Return each account's open orders, and its other orders from `first_date`."""
-    statement = ORDER_STATEMENT.where(
+    statement = select(*ORDER_COLUMNS).where(
         Order.account_id.in_(account_ids),
         Order.status.in_(OPEN_ORDER_STATUSES) | is_placed_since(first_date),
     )
-    return fetch_grouped_records(statement, "account_id")
+    return fetch_grouped_records(statement.order_by(*ORDER_ORDERING), "account_id")

@@ -2,8 +2,10 @@ from base64 import urlsafe_b64encode
 from datetime import UTC, date, datetime
 
 import pytest
+from sqlalchemy import text
 
 from repbook.clock import EASTERN
+from repbook.database import db
 from tests.support.bulk_factories import insert_activities
 from tests.support.factories import create_activity, create_order
 from tests.support.pagination import fetch_all_items, fetch_pages
@@ -11,6 +13,13 @@ from tests.support.pagination import fetch_all_items, fetch_pages
 
 def list_ids(api, account, path):
     return [int(item["id"]) for item in api.get(f"/accounts/{account.id}/{path}").json["items"]]
+
+
+def count_descending_index_reads():
+    """Return the pooled connection's counter of rows read backwards from an index."""
+    with db.engine.connect() as connection:
+        _, count = connection.execute(text("SHOW SESSION STATUS LIKE 'Handler_read_prev'")).one()
+    return int(count)
 
 
 def test_activity_is_listed_newest_first(api, account):
@@ -46,6 +55,19 @@ def test_paging_50000_rows_that_share_dates_neither_repeats_nor_drops_one(api, a
     items = fetch_all_items(api, f"/accounts/{account.id}/activity", limit=200)
 
     assert len(items) == len({item["id"] for item in items}) == 50_000
+
+
+def test_middle_page_reads_no_row_before_its_cursor(api, account):
+    insert_activities(account, [date(2026, 3, 1 + index % 20) for index in range(4000)])
+    path = f"/accounts/{account.id}/activity"
+    cursor = api.get(path, query_string={"to": "2026-03-10"}).json["nextCursor"]
+    # An empty pool makes the request and the counter share one new connection.
+    db.session.close()
+    db.engine.dispose()
+
+    api.get(path, query_string={"cursor": cursor, "limit": 50})
+
+    assert count_descending_index_reads() == 50
 
 
 def test_full_last_page_has_no_next_cursor(api, account):
