@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppDispatch } from '@/store/hooks';
 import { updatePreferences } from '@/store/preferences';
 
+import { useAreAmountsMasked } from './ui/amount-text';
 import { HeaderButton } from './ui/buttons';
 
 export function MaskAmountsButton(): ReactElement {
   const dispatch = useAppDispatch();
-  const areAmountsMasked = useAppSelector((state) => state.preferences.areAmountsMasked);
+  const areAmountsMasked = useAreAmountsMasked();
   return (
     <HeaderButton
       icon={areAmountsMasked ? 'eye-off-outline' : 'eye-outline'}

@@ -15,12 +15,16 @@ const MASK = '•••••';
 /** The mean advance of a character in a formatted amount, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.58;
 
+export function useAreAmountsMasked(): boolean {
+  return useAppSelector((state) => state.preferences.areAmountsMasked);
+}
+
 /**
  * Returns the function that every client amount and quantity passes through, accessibility
  * labels included. It replaces the text while amounts are hidden.
  */
 export function useAmountMask(): (text: string) => string {
-  const areAmountsMasked = useAppSelector((state) => state.preferences.areAmountsMasked);
+  const areAmountsMasked = useAreAmountsMasked();
   return (text) => (areAmountsMasked ? MASK : text);
 }
 

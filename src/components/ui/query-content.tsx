@@ -35,6 +35,29 @@ export function QueryErrorState({ query }: { query: FailedQuery }): ReactElement
   );
 }
 
+interface RefreshErrorBannerProps {
+  query: FailedQuery;
+  message?: string;
+}
+
+/** Sits above content whose query has failed, and renders nothing otherwise. */
+export function RefreshErrorBanner({
+  query,
+  message = 'Couldn’t refresh.',
+}: RefreshErrorBannerProps): ReactElement | null {
+  // The offline banner already reports an unreachable server.
+  if (query.error === null || hasErrorCode(query.error, 'unreachable')) return null;
+  return (
+    <View style={styles.banner}>
+      <Banner
+        tone="error"
+        message={message}
+        action={{ label: 'Try again', onPress: () => void query.refetch() }}
+      />
+    </View>
+  );
+}
+
 interface QueryContentProps<Data> {
   query: DataQuery<Data>;
   skeleton: ReactNode;
@@ -51,19 +74,9 @@ export function QueryContent<Data>({
     if (query.error) return <QueryErrorState query={query} />;
     return <View style={styles.skeleton}>{skeleton}</View>;
   }
-  // The offline banner already reports an unreachable server.
-  const hasRefreshFailed = query.error !== null && !hasErrorCode(query.error, 'unreachable');
   return (
     <>
-      {hasRefreshFailed && (
-        <View style={styles.banner}>
-          <Banner
-            tone="error"
-            message="Couldn’t refresh."
-            action={{ label: 'Try again', onPress: () => void query.refetch() }}
-          />
-        </View>
-      )}
+      <RefreshErrorBanner query={query} />
       {children(query.data)}
     </>
   );

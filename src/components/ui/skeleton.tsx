@@ -41,6 +41,19 @@ export function ListSkeleton({ rowCount, hasIcons = true }: ListSkeletonProps): 
   );
 }
 
+/** A loading screen that has a centered amount above a group of rows. */
+export function DetailSkeleton(): ReactElement {
+  return (
+    <>
+      <View style={styles.summary}>
+        <SkeletonBlock width={96} height={12} />
+        <SkeletonBlock width={200} height={36} />
+      </View>
+      <ListSkeleton rowCount={4} hasIcons={false} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   block: { borderRadius: radii.control },
   row: {
@@ -50,5 +63,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.row,
     padding: spacing.md,
   },
+  summary: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.xl },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -1,0 +1,90 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AmountText } from '@/components/ui/amount-text';
+import { Banner } from '@/components/ui/banner';
+import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
+import { GroupHeading } from '@/components/ui/headings';
+import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { StatusBadge } from '@/components/ui/status-badge';
+import { Touchable } from '@/components/ui/touchable';
+import { summarizeDraft, type DepositDraft } from '@/domain/deposit-draft';
+import { useDiscardDraft } from '@/queries/deposit-drafts';
+import { sizes, spacing } from '@/theme/metrics';
+
+export function DraftList({ drafts }: { drafts: readonly DepositDraft[] }): ReactElement {
+  const discard = useDiscardDraft();
+  const [draftIdToDiscard, setDraftIdToDiscard] = useState<string | null>(null);
+  return (
+    <View>
+      <GroupHeading title="Drafts on this phone" />
+      <View style={styles.content}>
+        <ListGroup>
+          {drafts.map((draft) => (
+            <DraftRow
+              key={draft.id}
+              draft={draft}
+              onDiscard={() => setDraftIdToDiscard(draft.id)}
+            />
+          ))}
+        </ListGroup>
+        {discard.isError && (
+          <Banner tone="error" message="Couldn’t discard the draft. Try again." />
+        )}
+      </View>
+      {draftIdToDiscard !== null && (
+        <ConfirmationSheet
+          title="Discard this draft?"
+          message="Its amounts and photos will be deleted from this phone."
+          confirmLabel="Discard draft"
+          dismissLabel="Keep draft"
+          onConfirm={() => discard.mutate(draftIdToDiscard)}
+          onDismiss={() => setDraftIdToDiscard(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+function DraftRow({
+  draft,
+  onDiscard,
+}: {
+  draft: DepositDraft;
+  onDiscard: () => void;
+}): ReactElement {
+  const router = useRouter();
+  const { title, progress, checkAmount } = summarizeDraft(draft);
+  return (
+    <View style={styles.row}>
+      <View style={styles.summary}>
+        <ListRow
+          leading={<IconTile icon="pencil-outline" />}
+          title={title}
+          subtitle={progress}
+          values={
+            <>
+              <AmountText cents={checkAmount} />
+              <StatusBadge label="Draft" tone="neutral" />
+            </>
+          }
+          onPress={() => router.push({ pathname: '/deposit-check', params: { draftId: draft.id } })}
+        />
+      </View>
+      <Touchable aria-label={`Discard draft: ${title}`} onPress={onDiscard} style={styles.discard}>
+        <Icon name="trash-can-outline" color="onSurfaceVariant" />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  summary: { flex: 1, marginRight: -spacing.md },
+  discard: { width: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+});
