@@ -19,6 +19,8 @@ export function useIsSingleColumn(): boolean {
 
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
+  /** The line count at which the title is truncated; 0 shows all of it. */
+  maxTitleLines?: number;
   subtitle?: string | null;
   /** Shown after the subtitle. */
   badge?: ReactNode;
@@ -34,6 +36,7 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
 
 export function ListRow({
   title,
+  maxTitleLines = 2,
   subtitle,
   badge,
   children,
@@ -52,7 +55,7 @@ export function ListRow({
           <Text
             variant="titleMedium"
             color={touchableProps.disabled ? 'onSurfaceVariant' : 'onSurface'}
-            numberOfLines={2}
+            numberOfLines={maxTitleLines}
           >
             {title}
           </Text>
