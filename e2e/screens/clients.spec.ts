@@ -1,9 +1,157 @@
+import type { Page } from '@playwright/test';
+
+import { API_URL } from '../support/addresses';
 import { captureState } from '../support/capture-state';
-import { signIn } from '../support/session';
+import { goBack, openClient, openTab, searchClients } from '../support/navigation';
+import { logins, signIn } from '../support/session';
 import { test } from '../support/test';
 
+async function pressButton(page: Page, name) {
+  await page.getByRole('button', { name }).click();
+}
+
+async function scrollBy(page: Page, distance) {
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, distance);
+}
+
+/** Holds the matching API requests. The returned function answers them, and later ones, with 500. */
+async function suspendRequests(page: Page, pathPattern) {
+  let failRequests;
+  const failure = new Promise((resolve) => (failRequests = resolve));
+  await page.route(
+    (url) => url.origin === API_URL && pathPattern.test(url.pathname),
+    (route) => failure.then(() => route.fulfill({ status: 500 })),
+  );
+  return failRequests;
+}
+
 test('Clients', async ({ page }) => {
+  const failRequests = await suspendRequests(page, /^\/(clients|alerts)$/);
   await signIn(page);
-  await page.getByText('accounts').first().waitFor();
+  await captureState(page, 'clients-loading');
+  await openTab(page, 'Alerts');
+  await captureState(page, 'alerts-loading');
+  failRequests();
+  await captureState(page, 'alerts-error');
+  await page.unrouteAll();
+  await pressButton(page, 'Try again');
+  await openTab(page, 'Clients');
+  await captureState(page, 'clients-error');
+  await pressButton(page, 'Try again');
+  await page.getByText('Total book value').waitFor();
   await captureState(page, 'clients-content', { isContent: true });
+
+  await pressButton(page, 'Sort');
+  await captureState(page, 'clients-sort');
+  await page.getByRole('radio', { name: 'Value' }).click();
+  await page.getByRole('tab', { name: 'All accounts' }).click();
+  await page.getByRole('switch').click();
+  await captureState(page, 'clients-restricted-accounts');
+  await pressButton(page, 'Show all');
+  await page.getByRole('tab', { name: 'By client' }).click();
+
+  await searchClients(page, 'mar');
+  await captureState(page, 'clients-search', { isContent: true });
+  await searchClients(page, 'zzz');
+  await captureState(page, 'clients-filtered-empty');
+  await searchClients(page, 'aapl');
+  await captureState(page, 'clients-symbol');
+});
+
+test('Client, holders and alerts', async ({ page }) => {
+  const failRequests = await suspendRequests(page, /snapshot/);
+  await signIn(page);
+  await openClient(page, 'Margaret Alvarez');
+  await captureState(page, 'client-holdings-loading');
+  failRequests();
+  await captureState(page, 'client-holdings-error');
+  await page.unrouteAll();
+  await pressButton(page, 'Try again');
+  await page.getByText('Other', { exact: true }).waitFor();
+  await captureState(page, 'client-content', { isContent: true });
+  await page.evaluate(() => window.device.linking.unhandledSchemes.add('tel'));
+  await pressButton(page, 'Call');
+  await captureState(page, 'client-call-failed');
+  await pressButton(page, 'Done');
+  await scrollBy(page, 540);
+  await captureState(page, 'client-holdings', { isContent: true });
+  await scrollBy(page, 5000);
+  await captureState(page, 'client-holdings-end');
+  await goBack(page);
+
+  const failHolders = await suspendRequests(page, /^\/holdings$/);
+  await searchClients(page, 'aapl');
+  await pressButton(page, 'Held by');
+  await captureState(page, 'holders-loading');
+  failHolders();
+  await captureState(page, 'holders-error');
+  await page.unrouteAll();
+  await pressButton(page, 'Try again');
+  await page.getByText('Chen Family Trust').waitFor();
+  await captureState(page, 'holders-content', { isContent: true });
+
+  await pressButton(page, 'Hide amounts');
+  await page.evaluate(() => window.device.network.setConnected(false));
+  await captureState(page, 'holders-offline-hidden');
+  await goBack(page);
+  await openClient(page, 'Margaret Alvarez');
+  await scrollBy(page, 300);
+  await captureState(page, 'client-offline-hidden');
+  await goBack(page);
+  await pressButton(page, 'Cancel search');
+  await captureState(page, 'clients-offline-hidden');
+  await openTab(page, 'Alerts');
+  await captureState(page, 'alerts-offline-hidden');
+  await page.evaluate(() => window.device.network.setConnected(true));
+  await pressButton(page, 'Show amounts');
+
+  await captureState(page, 'alerts-content', { isContent: true });
+  await page.mouse.move(320, 220);
+  await page.mouse.down();
+  await page.mouse.move(160, 220, { steps: 8 });
+  await page.mouse.up();
+  await page.getByText('1 alert dismissed').waitFor();
+  await pressButton(page, 'Dismiss all in Needs action');
+  await captureState(page, 'alerts-dismissed');
+  await pressButton(page, 'Dismiss all in Worth a call');
+  await captureState(page, 'alerts-empty');
+});
+
+test('Extreme names, amounts and missing details', async ({ page }) => {
+  await signIn(page, logins.edgeCases);
+  await page.getByText('Total book value').waitFor();
+  await captureState(page, 'clients-extreme');
+  await searchClients(page, '');
+  await captureState(page, 'clients-extreme-search', { isContent: true });
+  const statesByName = {
+    Montgomery: 'client-extreme',
+    'Victor Underhill': 'client-negative',
+    'Bo Li': 'client-no-contact',
+    Zoë: 'client-no-accounts',
+  };
+  for (const [name, state] of Object.entries(statesByName)) {
+    await openClient(page, name);
+    await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+    await captureState(page, state, { isContent: state === 'client-extreme' });
+    await goBack(page);
+  }
+  await searchClients(page, 'spy');
+  await pressButton(page, 'Held by');
+  await page.getByText('Held across your book').waitFor();
+  await captureState(page, 'holders-extreme', { isContent: true });
+  await goBack(page);
+  await page.route(`${API_URL}/holdings?*`, (route) => route.fulfill({ json: { items: [] } }));
+  await searchClients(page, 'tsla');
+  await pressButton(page, 'Held by');
+  await captureState(page, 'holders-empty');
+  await goBack(page);
+  await openTab(page, 'Alerts');
+  await captureState(page, 'alerts-extreme', { isContent: true });
+});
+
+test('No clients', async ({ page }) => {
+  await signIn(page, logins.noClients);
+  await page.getByText('No clients assigned to your rep code.').waitFor();
+  await captureState(page, 'clients-empty');
 });

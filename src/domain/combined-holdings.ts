@@ -2,7 +2,7 @@ import type { Schemas } from '@/api/types';
 
 import { sumDecimals } from './decimals';
 import { asCents, parseCents, parseOptionalCents, sumCents, type Cents } from './money';
-import { computePercent } from './numbers';
+import { computeUnrealizedGain, isShort, type UnrealizedGain } from './positions';
 import { normalizeSymbol } from './securities';
 
 const NAMED_SEGMENT_COUNT = 3;
@@ -17,7 +17,7 @@ export interface CombinedPosition {
   accountCount: number;
   quantity: string | null;
   marketValue: Cents | null;
-  unrealizedGain: { cents: Cents; percent: number | null } | null;
+  unrealizedGain: UnrealizedGain | null;
 }
 
 export interface CombinedHoldings {
@@ -86,30 +86,24 @@ function mergePositions(positions: readonly Position[]): CombinedPosition[] {
 }
 
 function mergeGroup(id: string, group: [Position, ...Position[]]): CombinedPosition {
-  const marketValue = parseOptionalCents(
-    sumDecimals(group.map((position) => position.marketValue)),
-  );
-  // Custodians write a short's proceeds with either sign.
-  const unsignedCosts = group.map((position) => position.costBasis?.replace('-', '') ?? null);
-  const cost = parseOptionalCents(sumDecimals(unsignedCosts));
-  let unrealizedGain = null;
-  if (marketValue !== null && cost !== null) {
-    const cents = asCents(isShort(group[0]) ? marketValue + cost : marketValue - cost);
-    unrealizedGain = { cents, percent: computePercent(cents, cost) };
-  }
+  const quantity = sumDecimals(group.map((position) => position.quantity));
+  const marketValue = sumDecimals(group.map((position) => position.marketValue));
+  const costBasis = sumDecimals(group.map(getCostBasis));
   return {
     id,
     symbol: normalizeSymbol(group[0].symbol),
     description: group.find((position) => position.description)?.description ?? '',
     accountCount: new Set(group.map((position) => position.accountId)).size,
-    quantity: sumDecimals(group.map((position) => position.quantity)),
-    marketValue,
-    unrealizedGain,
+    quantity,
+    marketValue: parseOptionalCents(marketValue),
+    unrealizedGain: computeUnrealizedGain({ ...group[0], quantity, marketValue, costBasis }),
   };
 }
 
-function isShort(position: Position): boolean {
-  return Number(position.quantity ?? position.marketValue) < 0;
+/** Custodians write a short's proceeds with either sign, and mixed signs would cancel out. */
+function getCostBasis(position: Position): string | null {
+  const { costBasis } = position;
+  return costBasis !== null && isShort(position) ? costBasis.replace('-', '') : costBasis;
 }
 
 function sumKnownAmounts(amounts: (string | null)[]): Cents {

@@ -44,9 +44,12 @@ export function formatValuationTime(
   accounts: readonly Schemas['Account'][],
   now = Date.now(),
 ): string | null {
-  if (accounts.length === 0) return null;
+  // An empty account adds nothing to the total, so its time says nothing about it.
+  const timestamps = accounts
+    .filter((account) => Number(account.totalValue) !== 0)
+    .map((account) => account.asOf);
+  if (timestamps.length === 0) return null;
   // The API's timestamps are all in UTC, so they compare as strings.
-  const timestamps = accounts.map((account) => account.asOf);
   const oldest = timestamps.reduce((left, right) => (left < right ? left : right));
   const newest = timestamps.reduce((left, right) => (left > right ? left : right));
   const start = formatAsOf(oldest, now);

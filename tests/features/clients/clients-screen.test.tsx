@@ -1,12 +1,92 @@
+import { advisor } from '@dev/fake-api/responses/auth';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { api, launchSignedIn } from '@tests/support/application';
+import { api, device, launchSignedIn } from '@tests/support/application';
+import { findHeading, pressButton } from '@tests/support/session';
 
-test('a client row shows the sum of its accounts', async () => {
+import { createDraft } from '@/domain/deposit-draft';
+import { createDraftStore } from '@/storage/draft-store';
+
+async function searchClients(text) {
+  const field = await screen.findByLabelText('Search clients');
+  await fireEvent(field, 'focus');
+  await fireEvent.changeText(field, text);
+}
+
+test('a client row shows the count, sum and restriction of its accounts', async () => {
   await launchSignedIn();
 
   const row = await screen.findByRole('button', { name: /Thomas Ellery/ });
 
-  expect(row).toHaveTextContent(/\$266,886\.63/);
+  expect(row).toHaveTextContent(/3 accounts.*Restricted\$266,886\.63/);
+});
+
+test('the summary shows the value and day change of the whole book', async () => {
+  await launchSignedIn();
+
+  expect(await screen.findByText('$282,286.88')).toBeOnTheScreen();
+  expect(screen.getByText('+$500.00 (+0.18%)')).toBeOnTheScreen();
+});
+
+test('"All accounts" shows each account with its own restriction', async () => {
+  await launchSignedIn();
+
+  await fireEvent.press(await screen.findByRole('tab', { name: 'All accounts' }));
+
+  expect(await screen.findByRole('button', { name: /7730/ })).toHaveTextContent(/Frozen\$706\.61/);
+});
+
+test('the Restricted count filters the list', async () => {
+  await launchSignedIn();
+
+  await fireEvent.press(await screen.findByRole('switch', { name: /restricted accounts, 2/ }));
+
+  expect(screen.getByText('Thomas Ellery')).toBeOnTheScreen();
+  expect(screen.queryByText('Margaret Alvarez')).toBeNull();
+});
+
+test('the summary makes room for results until the search is cancelled', async () => {
+  await launchSignedIn();
+  await searchClients('ellery');
+  expect(screen.queryByText('Total book value')).toBeNull();
+
+  await pressButton('Cancel search');
+
+  expect(screen.getByText('Total book value')).toBeOnTheScreen();
+});
+
+test('a search with no match offers to show all clients', async () => {
+  await launchSignedIn();
+  await searchClients('nobody');
+
+  await pressButton('Show all clients');
+
+  expect(await screen.findByText('Margaret Alvarez')).toBeOnTheScreen();
+});
+
+test('searching a held symbol offers its holders', async () => {
+  await launchSignedIn();
+  await searchClients(' aapl');
+
+  await pressButton(/AAPL · Held by 2 clients/);
+
+  expect(await findHeading('AAPL holders')).toBeOnTheScreen();
+});
+
+test('an open draft is offered for resuming', async () => {
+  const draft = createDraft('draft-1', { checkAmountText: '50', updatedAt: Date.now() });
+  await createDraftStore(device, advisor.id).saveDraft(draft);
+
+  await launchSignedIn();
+
+  expect(await screen.findByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+});
+
+test('an advisor with no clients is told so', async () => {
+  api.respond('GET /clients', { items: [] });
+
+  await launchSignedIn();
+
+  expect(await screen.findByText('No clients assigned to your rep code.')).toBeOnTheScreen();
 });
 
 test('a server error offers a retry that loads the list', async () => {

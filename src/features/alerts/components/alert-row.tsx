@@ -1,19 +1,21 @@
 import { useRouter } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import { AmountText } from '@/components/ui/amount-text';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { SecondaryText, Text } from '@/components/ui/text';
+import { useIsNarrowWindow } from '@/components/ui/use-is-narrow-window';
 import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/themes';
 
 import type { AlertItem } from '../alert-items';
+import { useDismissGesture } from '../hooks/use-dismiss-gesture';
 
-const DISMISS_DRAG_DISTANCE = 110;
 const ACCESSIBILITY_ACTIONS = [{ name: 'dismiss', label: 'Dismiss' }];
 
 interface AlertRowProps {
@@ -23,64 +25,64 @@ interface AlertRowProps {
 
 export function AlertRow({ item, onDismiss }: AlertRowProps): ReactElement {
   const router = useRouter();
+  const isNarrow = useIsNarrowWindow();
   const { primary, surface } = useColors();
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const { gesture, rowStyle, backdropStyle, isAtRest } = useDismissGesture(onDismiss);
   const { figure } = item;
 
-  const renderDismissAction = (): ReactElement => (
-    <View aria-hidden style={[styles.dismissAction, { backgroundColor: primary }]}>
-      <Icon name="check" size={20} color="onPrimary" />
-      <Text variant="titleSmall" color="onPrimary">
-        Dismiss
-      </Text>
-    </View>
-  );
-
-  function finishSwipe(): void {
-    onDismiss();
-    // The row is still in the list if the dismissal cannot be saved.
-    swipeableRef.current?.close();
+  function openAlert(): void {
+    // A mouse drag ends in a click, because the row moves with the pointer.
+    if (isAtRest()) router.push(item.href);
   }
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      rightThreshold={DISMISS_DRAG_DISTANCE}
-      renderRightActions={renderDismissAction}
-      onSwipeableOpen={finishSwipe}
-      containerStyle={styles.swipeable}
-      childrenContainerStyle={{ backgroundColor: surface }}
-    >
-      <ListRow
-        leading={<IconTile icon={item.icon} tone={item.tone} />}
-        title={item.title}
-        values={
-          figure && (
-            <>
-              <AmountText cents={figure.amount} />
-              {figure.caption ? <SecondaryText>{figure.caption}</SecondaryText> : null}
-            </>
-          )
-        }
-        hasChevron={!figure}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={onDismiss}
-        onPress={() => router.push(item.href)}
+    <View style={styles.frame}>
+      <Animated.View
+        aria-hidden
+        style={[styles.backdrop, { backgroundColor: primary }, backdropStyle]}
       >
-        <Text variant="labelMedium" numberOfLines={2}>
-          {item.clientName}
+        <Icon name="check" size={20} color="onPrimary" />
+        <Text variant="titleSmall" color="onPrimary">
+          Dismiss
         </Text>
-        <SecondaryText numberOfLines={2}>{item.details.filter(Boolean).join(' · ')}</SecondaryText>
-      </ListRow>
-    </Swipeable>
+      </Animated.View>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={[{ backgroundColor: surface }, rowStyle]}>
+          <ListRow
+            leading={!isNarrow && <IconTile icon={item.icon} tone={item.tone} />}
+            title={item.title}
+            values={
+              figure && (
+                <>
+                  <AmountText cents={figure.amount} />
+                  {figure.caption ? <SecondaryText>{figure.caption}</SecondaryText> : null}
+                </>
+              )
+            }
+            hasChevron={!figure}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={onDismiss}
+            onPress={openAlert}
+          >
+            <Text variant="labelMedium" numberOfLines={2}>
+              {item.clientName}
+            </Text>
+            <SecondaryText numberOfLines={2}>
+              {item.details.filter(Boolean).join(' · ')}
+            </SecondaryText>
+          </ListRow>
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // One point less than the card's radius, to fit inside its border.
-  swipeable: { borderRadius: radii.list - 1 },
-  dismissAction: {
-    flex: 1,
+  frame: { borderRadius: radii.list - 1, overflow: 'hidden' },
+  backdrop: {
+    position: 'absolute',
+    inset: 0,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -6,6 +6,7 @@ import { RegistrationTile } from '@/components/registration-tile';
 import { RestrictionBadge } from '@/components/restriction-badge';
 import { AmountText, PercentChangeText } from '@/components/ui/amount-text';
 import { ListRow } from '@/components/ui/list-row';
+import { useIsNarrowWindow } from '@/components/ui/use-is-narrow-window';
 import { computeValuation } from '@/domain/valuation';
 
 interface AccountRowProps {
@@ -16,10 +17,11 @@ interface AccountRowProps {
 
 export function AccountRow({ account, title, subtitle }: AccountRowProps): ReactElement {
   const router = useRouter();
+  const isNarrow = useIsNarrowWindow();
   const { totalValue, dayChangePercent } = computeValuation([account]);
   return (
     <ListRow
-      leading={<RegistrationTile registration={account.registration} />}
+      leading={!isNarrow && <RegistrationTile registration={account.registration} />}
       title={title}
       subtitle={subtitle}
       badge={<RestrictionBadge type={account.restriction.type} />}

@@ -7,6 +7,7 @@ import { OptionSheet } from '@/components/ui/option-sheet';
 import { SearchField } from '@/components/ui/search-field';
 import { SegmentedControl, type Option } from '@/components/ui/segmented-control';
 import type { FieldAction } from '@/components/ui/text-field';
+import { useIsNarrowWindow } from '@/components/ui/use-is-narrow-window';
 import type { BookView, SortOrder } from '@/domain/book';
 import { spacing } from '@/theme/metrics';
 
@@ -39,6 +40,7 @@ interface BookControlsProps {
 
 export function BookControls({ criteria, searchMode, onChange }: BookControlsProps): ReactElement {
   const { height } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   const sortAction: FieldAction = {
     icon: 'sort',
@@ -51,7 +53,7 @@ export function BookControls({ criteria, searchMode, onChange }: BookControlsPro
         <View style={styles.searchField}>
           <SearchField
             label="Search clients"
-            placeholder="Name, phone or last 4 digits"
+            placeholder={isNarrow ? 'Name or number' : 'Name, phone or last 4 digits'}
             maxLength={MAX_SEARCH_LENGTH}
             value={criteria.searchText}
             onChangeText={(searchText) => onChange({ searchText })}

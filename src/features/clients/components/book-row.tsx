@@ -5,6 +5,7 @@ import { AmountText, PercentChangeText } from '@/components/ui/amount-text';
 import { InitialsAvatar } from '@/components/ui/initials-avatar';
 import { ListRow } from '@/components/ui/list-row';
 import { StatusBadge } from '@/components/ui/status-badge';
+import { useIsNarrowWindow } from '@/components/ui/use-is-narrow-window';
 import { formatAccountName } from '@/domain/accounts';
 import type { BookEntry } from '@/domain/book';
 import { formatCount } from '@/domain/numbers';
@@ -14,17 +15,19 @@ import { AccountRow } from './account-row';
 /** Memoized, so that a keystroke renders only the rows that it changes. */
 export const BookRow = memo(function BookRow({ entry }: { entry: BookEntry }): ReactElement {
   const router = useRouter();
+  const isNarrow = useIsNarrowWindow();
   const { client, account } = entry;
   if (account) {
     return (
       <AccountRow account={account} title={client.fullName} subtitle={formatAccountName(account)} />
     );
   }
+  const accountCount = client.accounts.length;
   return (
     <ListRow
-      leading={<InitialsAvatar name={client.fullName} />}
+      leading={!isNarrow && <InitialsAvatar name={client.fullName} />}
       title={client.fullName}
-      subtitle={formatCount(client.accounts.length, 'account')}
+      subtitle={accountCount > 0 ? formatCount(accountCount, 'account') : 'No open accounts'}
       badge={entry.isRestricted && <StatusBadge icon="lock" label="Restricted" tone="warning" />}
       values={
         <>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { ListCell } from '@/components/ui/list-group';
 import { ScreenList } from '@/components/ui/screen-scroll-view';
+import { Text } from '@/components/ui/text';
 import { combineHoldings } from '@/domain/combined-holdings';
 import type { DataQuery } from '@/queries/data-query';
 import { spacing } from '@/theme/metrics';
@@ -13,6 +14,9 @@ import { ClientAccounts } from './client-accounts';
 import { ContactList } from './contact-list';
 import { CashBalances, CombinedPositionRow, PositionsHeading } from './holding-rows';
 import { ValuationSummary } from './valuation-summary';
+
+/** The header can truncate a longer name, so the body repeats it in full. */
+const MAX_HEADER_NAME_LENGTH = 44;
 
 interface ClientOverviewProps {
   client: Schemas['Client'];
@@ -33,6 +37,11 @@ export function ClientOverview({
   const header = (
     <>
       <View style={styles.contact}>
+        {client.fullName.length > MAX_HEADER_NAME_LENGTH && (
+          <Text aria-hidden variant="titleMedium" align="center">
+            {client.fullName}
+          </Text>
+        )}
         <ValuationSummary label="Total market value" accounts={client.accounts} align="center" />
         <ContactList client={client} />
       </View>

@@ -51,6 +51,7 @@ export function ContactList({ client }: { client: Schemas['Client'] }): ReactEle
               aria-label={`${actionLabel} ${link.lines.join(', ')}`}
               leading={<IconTile icon={icon} tone="primary" />}
               title={title}
+              maxTitleLines={0}
               subtitle={subtitle}
               hasChevron
               onPress={() => openLink(link)}

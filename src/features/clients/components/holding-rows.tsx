@@ -33,7 +33,7 @@ export function CombinedPositionRow({
 }: CombinedPositionRowProps): ReactElement {
   const router = useRouter();
   const maskAmount = useAmountMask();
-  const { symbol, quantity, accountCount, marketValue, unrealizedGain } = position;
+  const { symbol, description, quantity, accountCount, marketValue, unrealizedGain } = position;
   const details = [
     quantity !== null && maskAmount(formatHeldQuantity(quantity, symbol)),
     accountCount > 1 && formatCount(accountCount, 'account'),
@@ -42,7 +42,6 @@ export function CombinedPositionRow({
   return (
     <ListRow
       title={symbol}
-      subtitle={position.description}
       values={
         <>
           <AmountText cents={marketValue} />
@@ -52,6 +51,7 @@ export function CombinedPositionRow({
       }
       onPress={isTickerSymbol(symbol) ? openQuote : undefined}
     >
+      {description ? <SecondaryText numberOfLines={1}>{description}</SecondaryText> : null}
       {details.length > 0 && <SecondaryText>{details.join(' · ')}</SecondaryText>}
     </ListRow>
   );

@@ -7,6 +7,7 @@ import { Overline } from '@/components/ui/headings';
 import { SecondaryText } from '@/components/ui/text';
 import { formatCount, UNKNOWN_VALUE } from '@/domain/numbers';
 import { computeValuation, formatValuationTime } from '@/domain/valuation';
+import { spacing } from '@/theme/metrics';
 
 interface ValuationSummaryProps {
   label: string;
@@ -24,14 +25,14 @@ export function ValuationSummary({ label, accounts, align }: ValuationSummaryPro
       <Overline align={align}>{label}</Overline>
       <MainAmountText cents={totalValue} align={align} />
       {valuationTime !== null && (
-        <SecondaryText align={align}>
+        <View style={[styles.changeLine, { justifyContent: align }]}>
           {dayChange === null ? (
-            `Day change ${UNKNOWN_VALUE}`
+            <SecondaryText>Day change {UNKNOWN_VALUE}</SecondaryText>
           ) : (
             <ChangeText cents={dayChange} percent={dayChangePercent} />
           )}
-          {` · ${valuationTime}`}
-        </SecondaryText>
+          <SecondaryText align={align}>{valuationTime}</SecondaryText>
+        </View>
       )}
       {dayChange !== null && unreportedAccountCount > 0 && (
         <SecondaryText align={align}>
@@ -44,4 +45,5 @@ export function ValuationSummary({ label, accounts, align }: ValuationSummaryPro
 
 const styles = StyleSheet.create({
   summary: { gap: 1 },
+  changeLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
 });

@@ -1,0 +1,114 @@
+import { buildAlert } from '@dev/fake-api/responses/alerts';
+import { advisor, buildSignInResult } from '@dev/fake-api/responses/auth';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { api, device, launchSignedIn } from '@tests/support/application';
+import { pressButton } from '@tests/support/session';
+
+import { createDraft } from '@/domain/deposit-draft';
+import { createDraftStore } from '@/storage/draft-store';
+
+const marginAlert = buildAlert();
+
+async function launchWithAlerts(items) {
+  api.respond('GET /alerts', { items });
+  await launchSignedIn('/alerts');
+}
+
+async function relaunchWithAlerts(items) {
+  await screen.unmount();
+  await launchWithAlerts(items);
+}
+
+function findMarginRow() {
+  return screen.findByRole('button', { name: /Margin debit/ });
+}
+
+async function performDismissAction() {
+  await fireEvent(await findMarginRow(), 'accessibilityAction', {
+    nativeEvent: { actionName: 'dismiss' },
+  });
+}
+
+test('the tab counts the server’s alerts and drafts from an earlier day', async () => {
+  const draft = createDraft('draft-1', {
+    checkAmountText: '50',
+    updatedAt: Date.parse('2026-03-02'),
+  });
+  await createDraftStore(device, advisor.id).saveDraft(draft);
+
+  await launchWithAlerts([marginAlert]);
+
+  expect(await screen.findByRole('tab', { name: 'Alerts, 2' })).toBeOnTheScreen();
+});
+
+test('hiding amounts masks an alert’s amount', async () => {
+  await launchWithAlerts([marginAlert]);
+  expect(await findMarginRow()).toHaveTextContent(/−\$48,210\.00/);
+
+  await pressButton('Hide amounts');
+
+  expect(await findMarginRow()).not.toHaveTextContent(/48,210/);
+});
+
+test('a dismissal that cannot be saved says so and keeps the alert', async () => {
+  await launchWithAlerts([marginAlert]);
+  await findMarginRow();
+  device.keyValueStore.setItem = async (key) => {
+    if (key.startsWith('dismissed-alerts')) throw new Error('Disk full');
+  };
+
+  await performDismissAction();
+
+  expect(await screen.findByText(/Couldn’t save that/)).toBeOnTheScreen();
+  expect(await findMarginRow()).toBeOnTheScreen();
+});
+
+describe('after the only alert is dismissed', () => {
+  beforeEach(async () => {
+    await launchWithAlerts([marginAlert]);
+    await performDismissAction();
+    await screen.findByText('Nothing needs attention');
+  });
+
+  test('the tab has no count', () => {
+    expect(screen.getByLabelText('Alerts')).toBeOnTheScreen();
+  });
+
+  test.each(['Undo', 'Restore 1 dismissed alert'])('"%s" brings it back', async (label) => {
+    await pressButton(label);
+
+    expect(await findMarginRow()).toBeOnTheScreen();
+  });
+
+  test('it stays dismissed after a restart', async () => {
+    await relaunchWithAlerts([marginAlert]);
+
+    expect(await screen.findByText('Restore 1 dismissed alert')).toBeOnTheScreen();
+  });
+
+  test('it returns when its facts change', async () => {
+    await relaunchWithAlerts([buildAlert({ id: 'larger-debit', amount: '96000.00' })]);
+
+    expect(await findMarginRow()).toBeOnTheScreen();
+  });
+
+  test('it returns when it ends and then recurs', async () => {
+    await relaunchWithAlerts([]);
+    await screen.findByText('Nothing needs attention');
+    await waitFor(() => expect(screen.queryByText('Restore 1 dismissed alert')).toBeNull());
+
+    await relaunchWithAlerts([marginAlert]);
+
+    expect(await findMarginRow()).toBeOnTheScreen();
+  });
+
+  test('a second advisor on the same phone still sees it', async () => {
+    const secondAdvisor = { ...advisor, id: '2' };
+    api.respond('GET /me', secondAdvisor);
+    api.respond('POST /auth/verify', buildSignInResult(secondAdvisor));
+
+    await relaunchWithAlerts([marginAlert]);
+
+    expect(await findMarginRow()).toBeOnTheScreen();
+  });
+});
