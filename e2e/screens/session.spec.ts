@@ -9,7 +9,7 @@ import {
   signIn,
   submitCredentials,
 } from '../support/session';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 
 function clickButton(page: Page, name) {
   return page.getByRole('button', { name }).last().click();
@@ -84,13 +84,25 @@ test('Unlock', async ({ page }) => {
 test('Settings', async ({ page }) => {
   await signIn(page, logins.main, { usesBiometrics: true });
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await captureWithText(page, 'Rep code', 'settings-content', { isContent: true });
+  await captureWithText(page, 'All accounts saved', 'settings-content', { isContent: true });
   await clickButton(page, 'Privacy and disclosures');
   await captureWithText(page, 'Usage data', 'privacy-content', { isContent: true });
   await clickButton(page, 'Back');
   await clickButton(page, 'Sign out');
   await captureWithText(page, 'Stay signed in', 'settings-sign-out');
   await clickButton(page, 'Stay signed in');
+
+  const notificationSwitch = page.getByRole('switch', { name: 'Deposit status' });
+  await page.evaluate(() => (window.device.notifications.isAllowed = false));
+  await notificationSwitch.click();
+  await expect(notificationSwitch).not.toBeChecked();
+  await notificationSwitch.click();
+  await captureWithText(page, 'This phone blocks', 'settings-permission-denied');
+  await page.evaluate(() => (window.device.notifications.isAllowed = true));
+  const saveResponse = page.waitForResponse((response) => response.request().method() === 'PATCH');
+  await notificationSwitch.click();
+  await saveResponse;
+
   await page.evaluate(() => window.device.network.setConnected(false));
   await page.getByRole('tab', { name: '15 min' }).click();
   await captureWithText(page, 'Can’t reach your firm', 'settings-offline');

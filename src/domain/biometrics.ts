@@ -35,7 +35,7 @@ export function describeBiometricFailure(
     permissionDenied: `Repbook isn’t allowed to use ${name}. Allow it in the phone’s settings.`,
     weakSensor: 'The biometrics set up on this phone aren’t secure enough for Repbook.',
     lockedOut: `${title} is paused after too many tries. Lock your phone and open it with its passcode, then try again.`,
-    cancelled: `${title} was cancelled. Try again when you’re ready.`,
+    cancelled: `${title} was cancelled. You can try again.`,
     unknown: `${title} couldn’t confirm it’s you. Try again.`,
   };
   return messages[failure];

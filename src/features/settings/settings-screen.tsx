@@ -22,6 +22,7 @@ import { spacing } from '@/theme/metrics';
 
 import { BiometricRow } from './components/biometric-row';
 import { ChoiceRow } from './components/choice-row';
+import { NotificationRow } from './components/notification-row';
 import { OfflineDataRow } from './components/offline-data-row';
 import { SignOutRow } from './components/sign-out-row';
 import { useAdvisorSettings } from './hooks/use-advisor-settings';
@@ -72,6 +73,7 @@ export function SettingsScreen(): ReactElement {
             </ListGroup>
             <GroupHeading title="Preferences" />
             <ListGroup>
+              <NotificationRow onError={showError} />
               <ChoiceRow
                 label="Appearance"
                 options={APPEARANCE_OPTIONS}

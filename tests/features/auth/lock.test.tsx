@@ -1,5 +1,5 @@
 import { buildSignInResult } from '@dev/fake-api/responses/auth';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   api,
   createSignedInApplication,
@@ -16,6 +16,7 @@ import {
   submitCredentials,
 } from '@tests/support/session';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 async function launchWithBiometrics() {
   const application = await launchSignedIn('/settings', { usesBiometrics: true });
@@ -90,6 +91,28 @@ describe('the inactivity lock', () => {
     expect(sheetHeading).toBeOnTheScreen();
   });
 
+  test('a keystroke restarts the timeout', async () => {
+    await launchSignedIn();
+    await screen.findByText('Thomas Ellery');
+    advanceWallClock({ minutes: 9 });
+
+    await fireEvent.changeText(screen.getByLabelText('Search clients'), 'e');
+    await resumeAfter({ minutes: 9 });
+
+    expect(screen.getByLabelText('Search clients')).toHaveDisplayValue('e');
+  });
+
+  test('navigation with a screen reader restarts the timeout', async () => {
+    await launchWithBiometrics();
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+    advanceWallClock({ minutes: 9 });
+
+    await pressButton(/Privacy and disclosures/);
+    await resumeAfter({ minutes: 9 });
+
+    expect(screen.getByText('Disclosures')).toBeOnTheScreen();
+  });
+
   test('a touch after the timeout locks instead of restarting it', async () => {
     await launchWithBiometrics();
     advanceWallClock({ minutes: 10 });
@@ -107,6 +130,20 @@ describe('the inactivity lock', () => {
     await application.api.get('/me');
 
     await waitFor(() => expect(api.getRequests('POST /auth/heartbeat')).toHaveLength(1));
+  });
+
+  test('locking closes the cache, and unlocking opens it again', async () => {
+    const { cache } = await launchSignedIn('/', { usesBiometrics: true });
+    const readClients = () => cache.getStore().read('/clients');
+    await waitFor(async () => expect(await readClients()).not.toBeNull());
+    await act(() => device.network.setConnected(false));
+    advanceWallClock({ minutes: 10 });
+
+    await touchElement(await findHeading('Clients'));
+    expect(await readClients()).toBeNull();
+
+    await pressButton('Unlock with Face ID');
+    expect(await screen.findByText('Thomas Ellery')).toBeOnTheScreen();
   });
 
   test('locking removes the screens and the secrets from memory', async () => {

@@ -18,7 +18,7 @@ import { AuthErrorBanner } from './auth-error-banner';
 import { CenteredPrompt } from './centered-prompt';
 
 const BENEFITS = [
-  { icon: 'cloud-off-outline', text: 'Open your clients even without a connection.' },
+  { icon: 'cloud-off-outline', text: 'It works even when you’re offline.' },
   { icon: 'shield-check-outline', text: 'Your biometrics never leave this phone.' },
   { icon: 'clock-outline', text: 'You still sign in once every 12 hours.' },
 ] as const;
