@@ -1,12 +1,14 @@
 import { buildAccountSnapshot } from '@dev/fake-api/responses/accounts';
+import { advisor } from '@dev/fake-api/responses/auth';
 import { act, waitFor } from '@testing-library/react-native';
-import { api, device } from '@tests/support/application';
+import { api, createSignedInApplication, device } from '@tests/support/application';
 import { advanceClock, launchHook, setConnected, suspendApp } from '@tests/support/queries';
 import { AxiosError } from 'axios';
 
 import { useAccountSnapshot, useAccountSnapshots } from '@/queries/account-snapshots';
 import { useCachedQuery } from '@/queries/cached-query';
 import { useIsOffline } from '@/store/connectivity';
+import { endSession, lockSession } from '@/store/session-lifecycle';
 
 const ROUTE = 'GET /accounts/{account_id}/snapshot';
 const PATH = '/accounts/11/snapshot';
@@ -149,6 +151,42 @@ describe('several accounts', () => {
 
     await waitFor(() => expect(result.current.error).not.toBeNull());
     expect(result.current.data).toBeUndefined();
+  });
+});
+
+describe('after a session locks', () => {
+  let dispatch;
+
+  beforeEach(async () => {
+    const { cache, store } = await createSignedInApplication();
+    await cache.getStore().write([{ path: PATH, body: snapshot, fetchedAt: Date.now() }]);
+    dispatch = store.dispatch;
+    await dispatch(lockSession());
+  });
+
+  test('the same advisor signs in to the same rows', async () => {
+    const { cache } = await createSignedInApplication();
+
+    expect(await cache.getStore().listPaths()).toEqual([PATH]);
+  });
+
+  test('a second advisor signs in to no rows', async () => {
+    api.respond('POST /auth/verify', {
+      accessToken: 'access-token-2',
+      refreshToken: 'refresh-token-2',
+      advisor: { ...advisor, id: '2' },
+      expiresAt: new Date(Date.now() + HOUR_MS).toISOString(),
+    });
+
+    const { cache } = await createSignedInApplication();
+
+    expect(await cache.getStore().listPaths()).toEqual([]);
+  });
+
+  test('ending it deletes the file', async () => {
+    await dispatch(endSession('revoked'));
+
+    expect(await device.sqlite.listDatabaseNames()).toEqual([]);
   });
 });
 
