@@ -22,7 +22,8 @@ export function useBackgroundSync(): SyncStatus {
 
   async function runSync({ client, signal }: QueryFunctionContext): Promise<null> {
     const store = cache.getStore();
-    setLastCompletedAt((await store.read(COMPLETION_PATH))?.fetchedAt ?? null);
+    // Not awaited: the query below must exist before a lock can clear the query client.
+    void store.read(COMPLETION_PATH).then((row) => setLastCompletedAt(row?.fetchedAt ?? null));
 
     const { items: clients } = await client.query({
       ...createCachedQueryOptions<Schemas['ClientList']>({ api, cache }, CLIENTS_LOCATION),

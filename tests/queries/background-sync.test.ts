@@ -196,6 +196,19 @@ test('locking aborts the sync', async () => {
   expect(adapter.mock.lastCall[0].signal.aborted).toBe(true);
 });
 
+test('locking during the first read of the cache leaves no query in memory', async () => {
+  const hook = await completeFirstSync();
+  let finishRead;
+  const pendingRead = new Promise<null>((resolve) => (finishRead = resolve));
+  jest.spyOn(hook.store, 'read').mockReturnValue(pendingRead);
+  await suspendApp(SYNC_INTERVAL_MS);
+
+  await hook.unmount();
+  await act(() => finishRead(null));
+
+  expect(hook.result.current.queryClient.getQueryCache().getAll()).toHaveLength(0);
+});
+
 describe('a reassigned client', () => {
   test('leaves the disk, with every list that could name it', async () => {
     const hook = await completeFirstSync();
