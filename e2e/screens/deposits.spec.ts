@@ -17,7 +17,7 @@ test('Deposits and a deposit in each status', async ({ page }) => {
 
   await openDeposit(page, 'Submitted');
   await captureState(page, 'deposit-submitted', { isContent: true });
-  await page.getByRole('button', { name: 'Cancel deposit' }).click();
+  await page.getByRole('button', { name: 'Cancel deposit' }).tap();
   await captureState(page, 'deposit-cancel-sheet');
   await page.getByRole('button', { name: 'Keep deposit' }).click();
   await goBack(page);

@@ -28,13 +28,18 @@ export function ActionButton({
   style,
   ...props
 }: ActionButtonProps): ReactElement {
-  const colors = useColors();
+  const { error, errorContainer } = useColors();
+  const destructiveColors = {
+    primary: error,
+    secondaryContainer: errorContainer,
+    onSecondaryContainer: error,
+  };
   return (
     <Button
       mode={mode}
       accessibilityLabel={label}
       onPress={() => !props.loading && onPress()}
-      theme={isDestructive ? { colors: { primary: colors.error } } : undefined}
+      theme={isDestructive ? { colors: destructiveColors } : undefined}
       maxFontSizeMultiplier={1.5}
       style={[styles.actionButton, style]}
       contentStyle={styles.actionButtonContent}

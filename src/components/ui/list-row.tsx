@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '@/theme/metrics';
 
-import { FigureText } from './amount-text';
 import { Icon } from './icon';
 import { SecondaryText, Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -96,7 +95,13 @@ export function DetailRow({ label, value }: DetailRowProps): ReactElement {
   return (
     <View accessible style={styles.detailRow}>
       <Text color="onSurfaceVariant">{label}</Text>
-      {typeof value === 'string' ? <FigureText style={styles.shrink}>{value}</FigureText> : value}
+      {typeof value === 'string' ? (
+        <Text variant="titleMedium" style={styles.shrink}>
+          {value}
+        </Text>
+      ) : (
+        value
+      )}
     </View>
   );
 }

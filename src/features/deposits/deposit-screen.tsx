@@ -32,7 +32,7 @@ export function DepositScreen({ depositId }: { depositId: string }): ReactElemen
         return (
           <ActionButton
             label="Cancel deposit"
-            mode="text"
+            mode="contained-tonal"
             isDestructive
             loading={cancellation.isPending}
             onPress={() => setIsConfirming(true)}

@@ -105,5 +105,5 @@ function OlderPageStatus({ query }: { query: DepositsQuery }): ReactElement {
 
 const styles = StyleSheet.create({
   status: { paddingTop: spacing.lg },
-  message: { minHeight: 400 },
+  message: { minHeight: 480 },
 });

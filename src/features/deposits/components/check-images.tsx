@@ -56,7 +56,11 @@ function CheckImage({ label, path }: { label: string; path: string }): ReactElem
         <SecondaryText align="center">{error ? `${label} didn’t load` : label}</SecondaryText>
       </Touchable>
       {isEnlarged && (
-        <BottomSheet title={title} onDismiss={() => setIsEnlarged(false)}>
+        <BottomSheet
+          title={title}
+          accessory={<SecondaryText>Swipe to read across</SecondaryText>}
+          onDismiss={() => setIsEnlarged(false)}
+        >
           <ScrollView horizontal>
             <Image
               aria-label={title}
