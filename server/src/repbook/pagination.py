@@ -2,17 +2,23 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
+from datetime import UTC, date, datetime
 from http import HTTPStatus
-from typing import Any, NamedTuple, TypeVar
+from typing import Annotated, Any, NamedTuple, TypeVar
 
-from pydantic import BaseModel, Field, TypeAdapter
+from pydantic import AwareDatetime, BaseModel, Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression
 
 from repbook.errors import ApiError
 from repbook.records import Record, fetch_records
 
 SortKey = TypeVar("SortKey")
+
+# The bounds exclude values that overflow when they are converted to UTC.
+Timestamp = Annotated[
+    AwareDatetime, Field(ge=datetime.min.replace(tzinfo=UTC), le=datetime.max.replace(tzinfo=UTC))
+]
 
 
 class PageQuery(BaseModel):
@@ -43,3 +49,14 @@ def decode_cursor(cursor: str, sort_key_adapter: TypeAdapter[SortKey]) -> SortKe
     except ValueError as error:
         message = "cursor: Input should be the nextCursor of a previous page of this collection"
         raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_cursor", message) from error
+
+
+def is_older_than(
+    sort_key: tuple[date, int],
+    date_column: SQLColumnExpression[date],
+    id_column: SQLColumnExpression[int],
+) -> ColumnElement[bool]:
+    """Match the rows that follow `sort_key` when both columns are in descending order."""
+    # MySQL uses an index range for this form, but scans for the equivalent tuple comparison.
+    last_date, last_id = sort_key
+    return (date_column < last_date) | ((date_column == last_date) & (id_column < last_id))

@@ -1,11 +1,11 @@
 """Reading an account's activity and orders, newest first, a page at a time."""
 
 from collections.abc import Sequence
-from datetime import UTC, date, datetime, timedelta
-from typing import Annotated, Any
+from datetime import date, timedelta
+from typing import Any
 
-from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select
+from pydantic import TypeAdapter
+from sqlalchemy import Select, SQLColumnExpression, select
 
 from repbook.activity.models import Activity, ActivityStatus, Order
 from repbook.activity.schemas import ActivityPage, ActivityQuery, DateRangeQuery, OrderPage
@@ -17,13 +17,8 @@ from repbook.activity.statements import (
     is_placed_since,
 )
 from repbook.audit.service import commit_audit_event
-from repbook.pagination import decode_cursor, fetch_page
+from repbook.pagination import Timestamp, decode_cursor, fetch_page, is_older_than
 from repbook.scope import get_scoped_account
-
-# The bounds exclude values that overflow when they are converted to UTC.
-Timestamp = Annotated[
-    AwareDatetime, Field(ge=datetime.min.replace(tzinfo=UTC), le=datetime.max.replace(tzinfo=UTC))
-]
 
 ACTIVITY_SORT_KEY = TypeAdapter(tuple[date, int])
 ORDER_SORT_KEY = TypeAdapter(tuple[Timestamp, int])
@@ -44,7 +39,7 @@ def list_activity(advisor_id: int, account_id: int, query: ActivityQuery) -> Act
         statement = statement.where(Activity.status == query.status)
     if query.cursor:
         sort_key = decode_cursor(query.cursor, ACTIVITY_SORT_KEY)
-        statement = statement.where(_is_older_than(sort_key, Activity.trade_date, Activity.id))
+        statement = statement.where(is_older_than(sort_key, Activity.trade_date, Activity.id))
     page = fetch_page(statement, query.limit, ["trade_date", "id"])
     commit_audit_event("activity.list", advisor_id, account_id=account.id)
     return ActivityPage(items=page.records, next_cursor=page.next_cursor)
@@ -60,7 +55,7 @@ def list_orders(advisor_id: int, account_id: int, query: DateRangeQuery) -> Orde
         statement = statement.where(~is_placed_since(query.to_date + timedelta(days=1)))
     if query.cursor:
         sort_key = decode_cursor(query.cursor, ORDER_SORT_KEY)
-        statement = statement.where(_is_older_than(sort_key, Order.placed_at, Order.id))
+        statement = statement.where(is_older_than(sort_key, Order.placed_at, Order.id))
     page = fetch_page(statement, query.limit, ["placed_at", "id"])
     commit_audit_event("orders.list", advisor_id, account_id=account.id)
     return OrderPage(items=page.records, next_cursor=page.next_cursor)
@@ -91,13 +86,3 @@ def _scan_account_index(
         .where(model.account_id >= account_id, model.account_id <= account_id)
         .order_by(model.account_id.desc())
     )
-
-
-def _is_older_than(
-    sort_key: tuple[date, int],
-    date_column: SQLColumnExpression[date],
-    id_column: SQLColumnExpression[int],
-) -> ColumnElement[bool]:
-    # MySQL uses an index range for this form, but scans for the equivalent tuple comparison.
-    last_date, last_id = sort_key
-    return (date_column < last_date) | ((date_column == last_date) & (id_column < last_id))

@@ -1,23 +1,18 @@
 """Loading deposits as response bodies, in three statements for any number of them."""
 
 from collections import defaultdict
-from datetime import UTC, datetime
-from typing import Annotated, Any
+from typing import Any
 
-from pydantic import AwareDatetime, BaseModel, Field, TypeAdapter
+from pydantic import BaseModel, TypeAdapter
 from sqlalchemy import ColumnElement, Select, select
 
 from repbook.database import Base, db
 from repbook.deposits import schemas
 from repbook.deposits.models import Deposit, DepositAllocation, DepositEvent
 from repbook.errors import NotFoundError
-from repbook.pagination import PageQuery, decode_cursor, fetch_page
+from repbook.pagination import PageQuery, Timestamp, decode_cursor, fetch_page, is_older_than
 from repbook.records import Record, fetch_grouped_records
 
-# The bounds exclude values that overflow when they are converted to UTC.
-Timestamp = Annotated[
-    AwareDatetime, Field(ge=datetime.min.replace(tzinfo=UTC), le=datetime.max.replace(tzinfo=UTC))
-]
 DEPOSIT_SORT_KEY = TypeAdapter(tuple[Timestamp, int])
 
 
@@ -45,11 +40,8 @@ def load_deposit_page(query: PageQuery, *conditions: ColumnElement[bool]) -> sch
         .order_by(Deposit.created_at.desc(), Deposit.id.desc())
     )
     if query.cursor:
-        last_created_at, last_id = decode_cursor(query.cursor, DEPOSIT_SORT_KEY)
-        statement = statement.where(
-            (Deposit.created_at < last_created_at)
-            | ((Deposit.created_at == last_created_at) & (Deposit.id < last_id))
-        )
+        sort_key = decode_cursor(query.cursor, DEPOSIT_SORT_KEY)
+        statement = statement.where(is_older_than(sort_key, Deposit.created_at, Deposit.id))
     page = fetch_page(statement, query.limit, ["created_at", "id"])
 
     deposit_ids = [record["id"] for record in page.records]

@@ -1,6 +1,5 @@
 """Daily balances are upserted by account and date."""
 
-
 from repbook.accounts.models import DailyBalance
 from repbook.imports.run import ImportRun
 from repbook.imports.staging import StagingTable
