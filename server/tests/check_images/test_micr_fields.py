@@ -31,6 +31,7 @@ def test_fields_are_parsed(text):
         pytest.param("T123456780T 55501267U 010?      ", id="unreadable check digit"),
         pytest.param("T123456780T 5550-1267U ????      ", id="unreadable check number"),
         pytest.param("U01?1U T123456780T 55501267U 300   ", id="unreadable business number"),
+        pytest.param("U0101U T123456780T 3001U 55501267U  ", id="two account fields"),
         pytest.param("T123456780T 55501267U           ", id="no check number"),
         pytest.param("T123456780T 55501267U 010", id="line cut off"),
     ],

@@ -14,8 +14,9 @@ ACCOUNT = r"U?(?P<account>\d(?:[ -]?\d){3,16}) ?U"
 # A decorative border can pass for one character.
 BORDER = r"(?:.[ ?]*)?"
 LAYOUT_PATTERNS = [
-    # Business: the check number comes first, between on-us symbols.
-    re.compile(rf".*U ?(?P<check>\d{{3,12}}) ?U *{ROUTING}{ACCOUNT}(?![\d?]*U).*"),
+    # Business: the check number comes first, between on-us symbols. A second on-us symbol soon
+    # after the account number would leave it unclear which field that is.
+    re.compile(rf".*U ?(?P<check>\d{{3,12}}) ?U *{ROUTING}{ACCOUNT}(?!.{{0,12}}U).*"),
     # Personal: the check number follows the account number.
     re.compile(rf"{BORDER}{ROUTING}{ACCOUNT} *(?P<check>\d{{3,6}})U?(?:  .*| ?A.*)"),
     # Personal: the check number precedes the account number, and nothing follows closely.
