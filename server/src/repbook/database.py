@@ -68,6 +68,11 @@ db = SQLAlchemy(
     engine_options={
         "isolation_level": "READ COMMITTED",
         "pool_pre_ping": True,
+        # Per process, opened on demand. An overflow connection would be reopened for each use.
+        "pool_size": 15,
+        "max_overflow": 0,
+        # Seconds. The 503 then arrives before the app abandons the request at 15.
+        "pool_timeout": 10,
         # Keeps client data out of exception messages, and so out of logs.
         "hide_parameters": True,
     },

@@ -1,5 +1,7 @@
 """The application as the production entries run it: over Redis and SMTP."""
 
+import gc
+
 from cachelib import RedisCache
 from flask import Flask
 from redis import Redis
@@ -10,6 +12,8 @@ from repbook.extensions import mail
 from repbook.settings import load_settings
 
 REDIS_TIMEOUT_SECONDS = 2
+# A large response allocates enough objects to start hundreds of collections at the default.
+GARBAGE_COLLECTION_THRESHOLD = 50_000
 
 
 def create_production_app() -> Flask:
@@ -27,4 +31,7 @@ def create_production_app() -> Flask:
         socket_message_queue_url=settings.redis_url,
         socket_async_mode="gevent",
     )
-    return create_app(settings, dependencies)
+    app = create_app(settings, dependencies)
+    gc.freeze()  # Later collections skip the objects that live as long as the process.
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
+    return app
