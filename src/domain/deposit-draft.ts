@@ -1,6 +1,7 @@
 import type { Schemas } from '@/api/types';
 
 import type { Corners } from './check-detection/geometry';
+import { formatClientNames } from './deposits';
 import { asCents, sumCents, type Cents } from './money';
 import { parseTypedAmount } from './typed-amount';
 
@@ -96,9 +97,8 @@ export interface DraftSummary {
 }
 
 export function summarizeDraft(draft: DepositDraft): DraftSummary {
-  const [firstName = 'New deposit', ...otherNames] = getClientNames(draft);
   return {
-    title: otherNames.length > 0 ? `${firstName} + ${otherNames.length}` : firstName,
+    title: formatClientNames(getClientNames(draft)) || 'New deposit',
     progress: describeProgress(draft),
     checkAmount: parseTypedAmount(draft.checkAmountText),
   };

@@ -1,8 +1,8 @@
 import type { Schemas } from '@/api/types';
 
-export const IMAGE_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+import { isOpenStatus } from './deposits';
 
-const FINAL_STATUSES: Schemas['DepositStatus'][] = ['Accepted', 'Rejected', 'Cancelled'];
+export const IMAGE_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** Whether the deposit reached its final status at least 30 days before `now`. */
 export function areImagesExpired(
@@ -11,6 +11,6 @@ export function areImagesExpired(
 ): boolean {
   return deposit.events.some(
     ({ status, occurredAt }) =>
-      FINAL_STATUSES.includes(status) && now - Date.parse(occurredAt) >= IMAGE_RETENTION_MS,
+      !isOpenStatus(status) && now - Date.parse(occurredAt) >= IMAGE_RETENTION_MS,
   );
 }
