@@ -64,7 +64,7 @@ export function createFakeDependencies(options: FakeDeviceOptions): FakeDependen
     geolocation: createFakeGeolocation(),
     haptics: createFakeHaptics(),
     httpAdapter: createFakeHttpAdapter(httpTransport, network),
-    imageEditor: createFakeImageEditor(disk),
+    imageEditor: createFakeImageEditor(),
     keyValueStore: createFakeKeyValueStore(disk),
     lifecycle: createFakeLifecycle(),
     linking: createFakeLinking(),

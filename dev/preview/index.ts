@@ -1,10 +1,12 @@
 import { createFakeDependencies, type FakeDependencies } from '@dev/fakes/dependencies';
+import { ReactNativeFormData } from '@dev/fakes/form-data';
 import { getAdapter } from 'axios';
 
 import { openSocketIo } from '@/device/socket';
 import { registerApplication } from '@/register-application';
 
 import { createBrowserDisk } from './browser-disk';
+import { createCanvasImageEditor, createPhotoLoader } from './browser-images';
 
 declare global {
   interface Window {
@@ -20,5 +22,8 @@ window.device = createFakeDependencies({
   disk: createBrowserDisk(),
   httpTransport: getAdapter('xhr'),
 });
+window.device.camera.loadPhoto = createPhotoLoader(window.device.apiUrl);
+window.device.imageEditor = createCanvasImageEditor();
+window.FormData = ReactNativeFormData;
 
 registerApplication({ ...window.device, openSocket: openSocketIo });

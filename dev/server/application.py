@@ -14,6 +14,7 @@ from sqlalchemy import URL
 
 from dev.server.console_mail import SMS_DOMAIN, ConsoleMailServer
 from dev.server.database import get_image_directory
+from dev.server.sample_checks import get_sample_check
 from repbook.application import create_app
 from repbook.auth.models import Challenge
 from repbook.auth.totp import TOTP_PURPOSE
@@ -60,6 +61,7 @@ def create_development_app(database_url: URL, **setting_values: Any) -> Flask:  
         max_age=PREFLIGHT_MAX_AGE_SECONDS,
     )
     app.add_url_rule("/dev/messages", view_func=mail_server.list_messages)
+    app.add_url_rule("/dev/sample-checks/<any(front, back):side>", view_func=get_sample_check)
     app.after_request(_print_authenticator_code)
     return app
 

@@ -1,1 +1,18 @@
-export type ImageEditor = unknown;
+import type { Rectangle, Size } from '@/domain/check-crop';
+
+/** Applied in this order: rotate, crop, resize. */
+export interface ImageEdits {
+  /** Clockwise, in multiples of 90. */
+  rotationDegrees?: number;
+  /** Whole pixels inside the rotated image. */
+  region?: Rectangle;
+  width: number;
+}
+
+export interface EditedImage extends Size {
+  jpeg: Uint8Array;
+}
+
+export interface ImageEditor {
+  editImage(uri: string, edits: ImageEdits): Promise<EditedImage>;
+}

@@ -1,3 +1,7 @@
+import { ReactNativeFormData } from '@dev/fakes/form-data';
+
+globalThis.FormData = ReactNativeFormData;
+
 // The React Native build of axios needs XMLHttpRequest, which Jest does not have.
 const nodeAxios = jest.requireActual('axios/dist/node/axios.cjs');
 const sendOverHttp = nodeAxios.getAdapter('http');

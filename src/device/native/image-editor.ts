@@ -1,5 +1,32 @@
-import type { ImageEditor } from '../image-editor';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+
+import type { EditedImage, ImageEditor } from '../image-editor';
+
+const JPEG_QUALITY = 0.85;
+
+/** The library encodes only to an unencrypted file, so that file is deleted once it is read. */
+async function encodeJpeg(image: ImageRef): Promise<EditedImage> {
+  const { uri, width, height } = await image
+    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+    .finally(() => image.release());
+  const file = new File(uri);
+  const jpeg = await file.bytes().finally(() => file.delete());
+  return { jpeg, width, height };
+}
 
 export function createNativeImageEditor(): ImageEditor {
-  return null;
+  return {
+    async editImage(uri, { rotationDegrees, region, width }) {
+      const context = ImageManipulator.manipulate(uri);
+      if (rotationDegrees) context.rotate(rotationDegrees);
+      if (region) context.crop(region);
+      context.resize({ width });
+      try {
+        return await encodeJpeg(await context.renderAsync());
+      } finally {
+        context.release();
+      }
+    },
+  };
 }

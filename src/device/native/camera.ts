@@ -1,5 +1,0 @@
-import type { Camera } from '../camera';
-
-export function createNativeCamera(): Camera {
-  return null;
-}

@@ -1,0 +1,136 @@
+import { render, screen } from '@testing-library/react-native';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { getCurrentPositionAsync } from 'expo-location';
+import { createRef } from 'react';
+
+import { createNativeCamera } from '@/device/native/camera';
+import { createNativeFileStore } from '@/device/native/file-store';
+import { createNativeGeolocation } from '@/device/native/geolocation';
+import { createNativeImageEditor } from '@/device/native/image-editor';
+
+const mockEntries = new Map();
+const mockTakePicture = jest.fn(async () => ({ uri: 'photo.jpg', width: 3024, height: 4032 }));
+
+jest.mock('expo-camera', () => {
+  const { useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
+  return {
+    CameraView({ ref, ...props }) {
+      useImperativeHandle(ref, () => ({ takePictureAsync: mockTakePicture }));
+      return <View {...props} />;
+    },
+  };
+});
+
+jest.mock('expo-file-system', () => {
+  function Entry(...segments) {
+    const path = segments.join('/');
+    return {
+      exists: mockEntries.has(path),
+      bytes: async () => mockEntries.get(path),
+      create: () => mockEntries.set(path, null),
+      write: (bytes) => mockEntries.set(path, bytes),
+      delete() {
+        if (!mockEntries.delete(path)) throw new Error(`"${path}" does not exist`);
+      },
+    };
+  }
+  return { Directory: Entry, File: Entry, Paths: { cache: 'cache', document: 'documents' } };
+});
+
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+jest.mock('expo-location', () => ({ Accuracy: {}, getCurrentPositionAsync: jest.fn() }));
+
+beforeEach(() => mockEntries.clear());
+
+describe('camera', () => {
+  const { Viewfinder } = createNativeCamera();
+
+  test('the viewfinder passes the torch on and leaves autofocus continuous', async () => {
+    await render(<Viewfinder ref={createRef()} side="front" isTorchOn />);
+
+    const cameraView = screen.getByLabelText('Camera view for the front of the check');
+    expect(cameraView).toHaveProp('enableTorch', true);
+    expect(cameraView).not.toHaveProp('autofocus');
+  });
+
+  test('a photo is taken without the options that skip rotation', async () => {
+    const ref = createRef();
+    await render(<Viewfinder ref={ref} side="front" />);
+
+    await ref.current.takePhoto();
+
+    expect(mockTakePicture).toHaveBeenCalledWith({ quality: 0.95, shutterSound: false });
+  });
+});
+
+describe('image editor', () => {
+  const region = { originX: 10, originY: 20, width: 2400, height: 1200 };
+  let operations;
+
+  beforeEach(() => {
+    operations = [];
+    const image = {
+      async saveAsync() {
+        mockEntries.set('edited.jpg', Uint8Array.of(1));
+        return { uri: 'edited.jpg', width: 1920, height: 960 };
+      },
+      release: jest.fn(),
+    };
+    ImageManipulator.manipulate.mockReturnValue({
+      rotate: (degrees) => operations.push({ degrees }),
+      crop: (rectangle) => operations.push(rectangle),
+      resize: (size) => operations.push(size),
+      renderAsync: async () => image,
+      release: jest.fn(),
+    });
+  });
+
+  test('it rotates, then crops, then resizes', async () => {
+    const edits = { rotationDegrees: 90, region, width: 1920 };
+
+    await createNativeImageEditor().editImage('photo.jpg', edits);
+
+    expect(operations).toEqual([{ degrees: 90 }, region, { width: 1920 }]);
+  });
+
+  test('it returns the bytes and leaves no file', async () => {
+    const image = await createNativeImageEditor().editImage('photo.jpg', { width: 1920 });
+
+    expect(image).toEqual({ jpeg: Uint8Array.of(1), width: 1920, height: 960 });
+    expect(mockEntries.size).toBe(0);
+  });
+});
+
+describe('file store', () => {
+  const fileStore = createNativeFileStore();
+
+  test('files go in the document directory', async () => {
+    await fileStore.writeFile('drafts/image', Uint8Array.of(7));
+
+    expect([...mockEntries]).toEqual([['documents/drafts/image', Uint8Array.of(7)]]);
+  });
+
+  test('deleting a missing file succeeds', async () => {
+    await expect(fileStore.deleteFile('missing')).resolves.toBeUndefined();
+  });
+
+  test('clearing the photo cache deletes only the two photo directories', async () => {
+    for (const name of ['Camera', 'ImageManipulator', 'Fonts'])
+      mockEntries.set(`cache/${name}`, {});
+
+    await fileStore.clearPhotoCache();
+
+    expect([...mockEntries.keys()]).toEqual(['cache/Fonts']);
+  });
+});
+
+test('geolocation reports latitude and longitude only', async () => {
+  getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 1, longitude: 2, speed: 3 } });
+
+  expect(await createNativeGeolocation().getCoordinates()).toEqual({ latitude: 1, longitude: 2 });
+});
