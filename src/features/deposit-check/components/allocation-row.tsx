@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { useIsSingleColumn } from '@/components/ui/list-row';
+import { SecondaryText, Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { formatAccountName } from '@/domain/accounts';
+import type { DraftAllocation } from '@/domain/deposit-draft';
+import { isRetirementAccount } from '@/domain/deposit-rules';
+import { fonts } from '@/theme/fonts';
+import { radii, sizes, spacing } from '@/theme/metrics';
+import { useColors } from '@/theme/themes';
+
+import { AmountInput } from './amount-input';
+import { ContributionField } from './contribution-field';
+import { FieldError } from './field-error';
+
+const INPUT_WIDTH = 108;
+
+interface AllocationRowProps {
+  allocation: DraftAllocation;
+  errors: FieldErrors<DraftAllocation> | undefined;
+  taxYears: readonly number[];
+  onChange: (changes: Partial<DraftAllocation>) => void;
+  onRemove: () => void;
+}
+
+export function AllocationRow({
+  allocation,
+  errors = {},
+  taxYears,
+  onChange,
+  onRemove,
+}: AllocationRowProps): ReactElement {
+  const colors = useColors();
+  const isSingleColumn = useIsSingleColumn();
+  const [isFocused, setIsFocused] = useState(false);
+  const accountName = formatAccountName(allocation);
+  const validBorderColor = isFocused ? colors.primary : colors.outlineVariant;
+  const borderColor = errors.amountText ? colors.error : validBorderColor;
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.line}>
+        <View style={[styles.fields, !isSingleColumn && styles.line]}>
+          <View style={!isSingleColumn && styles.names}>
+            <Text variant="titleMedium">{accountName}</Text>
+            <SecondaryText numberOfLines={2}>{allocation.clientName}</SecondaryText>
+          </View>
+          <AmountInput
+            aria-label={`Amount for ${accountName}`}
+            value={allocation.amountText}
+            onChangeText={(amountText) => onChange({ amountText })}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            maxFontSizeMultiplier={isSingleColumn ? 2 : 1.1}
+            style={[styles.input, !isSingleColumn && { width: INPUT_WIDTH }, { borderColor }]}
+          />
+        </View>
+        <Touchable aria-label={`Remove ${accountName}`} onPress={onRemove} style={styles.remove}>
+          <Icon name="close" size={20} color="onSurfaceVariant" />
+        </Touchable>
+      </View>
+      <FieldError message={errors.accountId?.message ?? errors.amountText?.message} />
+      {isRetirementAccount(allocation) && (
+        <ContributionField
+          allocation={allocation}
+          taxYears={taxYears}
+          errorMessage={errors.contributionType?.message}
+          onChange={onChange}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs, padding: spacing.md },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  fields: { flex: 1, gap: spacing.sm },
+  names: { flex: 1, gap: 2 },
+  input: {
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderRadius: radii.control,
+    fontFamily: fonts.titleMedium.fontFamily,
+    textAlign: 'right',
+  },
+  remove: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    marginRight: -spacing.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

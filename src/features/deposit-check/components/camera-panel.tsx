@@ -1,0 +1,166 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef, useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { HeaderButton } from '@/components/ui/buttons';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Touchable } from '@/components/ui/touchable';
+import type { Photo, ViewfinderHandle } from '@/device/camera';
+import { useDependencies } from '@/device/dependencies';
+import type { Corners } from '@/domain/check-detection';
+import type { CheckSide } from '@/domain/deposit-draft';
+import { detectCorners } from '@/queries/check-photos';
+import { useAdvisor } from '@/store/session';
+import { radii, sizes, spacing } from '@/theme/metrics';
+import { useColors } from '@/theme/themes';
+
+import { useCameraPermission } from '../hooks/use-camera-permission';
+import { GuideFrame } from './guide-frame';
+
+const SHUTTER_SIZE = 72;
+
+export interface CapturedPhoto {
+  photo: Photo;
+  detectedCorners: Corners | null;
+}
+
+interface CameraPanelProps {
+  side: CheckSide;
+  onCapture: (capturedPhoto: CapturedPhoto) => void;
+}
+
+export function CameraPanel(props: CameraPanelProps): ReactElement | null {
+  const { linking } = useDependencies();
+  const isPermissionGranted = useCameraPermission();
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
+
+  if (isPermissionGranted === null) return null;
+  if (!isPermissionGranted) {
+    return (
+      <EmptyState
+        icon="camera-off-outline"
+        title="Allow camera access"
+        message="Repbook needs the camera to photograph the check. Turn it on in Settings, then come back."
+        action={{ label: 'Open Settings', onPress: () => void linking.openSettings() }}
+      />
+    );
+  }
+  if (hasCameraFailed) {
+    return (
+      <EmptyState
+        icon="camera-off-outline"
+        tone="error"
+        title="The camera didn’t start"
+        message="Close any other app that is using it."
+        action={{ label: 'Try again', onPress: () => setHasCameraFailed(false) }}
+      />
+    );
+  }
+  return <LiveCamera {...props} onError={() => setHasCameraFailed(true)} />;
+}
+
+function LiveCamera({
+  side,
+  onCapture,
+  onError,
+}: CameraPanelProps & { onError: () => void }): ReactElement {
+  const colors = useColors();
+  const { camera, haptics, imageEditor } = useDependencies();
+  const viewfinderRef = useRef<ViewfinderHandle>(null);
+  const [isReady, setIsReady] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const capture = useMutation({
+    async mutationFn(viewfinder: ViewfinderHandle) {
+      const photo = await viewfinder.takePhoto();
+      return { photo, detectedCorners: await detectCorners(imageEditor, photo) };
+    },
+  });
+
+  function takePhoto(): void {
+    if (!viewfinderRef.current) return;
+    haptics.playSelection();
+    capture.mutate(viewfinderRef.current, { onSuccess: (result) => onCapture(result) });
+  }
+
+  return (
+    <View style={styles.panel}>
+      <View style={[styles.viewfinder, { backgroundColor: colors.surface }]}>
+        <camera.Viewfinder
+          ref={viewfinderRef}
+          side={side}
+          isTorchOn={isTorchOn}
+          onReady={() => setIsReady(true)}
+          onError={onError}
+        />
+        <GuideFrame />
+      </View>
+      {capture.isError ? (
+        <Banner tone="error" message="Couldn’t take the photo. Try again." />
+      ) : (
+        <CaptureInstructions side={side} />
+      )}
+      <View style={styles.controls}>
+        <View style={styles.spacer} />
+        <Touchable
+          aria-label="Take photo"
+          disabled={!isReady || capture.isPending}
+          onPress={takePhoto}
+          style={[styles.shutter, { borderColor: colors.onSurface }]}
+        >
+          <View
+            style={[
+              styles.shutterCenter,
+              { backgroundColor: isReady ? colors.onSurface : colors.outline },
+            ]}
+          >
+            {capture.isPending && <ActivityIndicator aria-hidden color={colors.background} />}
+          </View>
+        </Touchable>
+        <HeaderButton
+          icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
+          label={isTorchOn ? 'Turn flashlight off' : 'Turn flashlight on'}
+          isActive={isTorchOn}
+          onPress={() => setIsTorchOn(!isTorchOn)}
+        />
+      </View>
+    </View>
+  );
+}
+
+function CaptureInstructions({ side }: { side: CheckSide }): ReactElement {
+  const { endorsement } = useAdvisor().policy;
+  if (side === 'back') {
+    return (
+      <Banner
+        tone="primary"
+        icon="draw-pen"
+        title="Endorse the back first"
+        message={`Below the signature, write “${endorsement}”.`}
+      />
+    );
+  }
+  return (
+    <Banner
+      tone="neutral"
+      icon="crop-free"
+      title="Fit the check in the frame"
+      message="Lay it flat on a dark surface, in even light."
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1, gap: spacing.md, paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
+  viewfinder: { flex: 1, overflow: 'hidden', borderRadius: radii.card },
+  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
+  spacer: { width: sizes.touchTarget },
+  shutter: {
+    width: SHUTTER_SIZE,
+    height: SHUTTER_SIZE,
+    padding: spacing.xs,
+    borderWidth: 3,
+    borderRadius: radii.pill,
+  },
+  shutterCenter: { flex: 1, justifyContent: 'center', borderRadius: radii.pill },
+});

@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import type { Photo } from '@/device/camera';
+import {
+  layOutPhoto,
+  moveCorner,
+  scaleCorners,
+  translateCorners,
+  type CheckCrop,
+  type Size,
+} from '@/domain/check-crop';
+import type { Point } from '@/domain/check-detection';
+import { radii } from '@/theme/metrics';
+import { useColors } from '@/theme/themes';
+
+import { CornerHandle } from './corner-handle';
+
+const CORNER_LABELS = ['Top left', 'Top right', 'Bottom right', 'Bottom left'];
+
+interface CropEditorProps {
+  photo: Photo;
+  crop: CheckCrop;
+  /** Called when a drag ends, not during it. */
+  onChange: (crop: CheckCrop) => void;
+}
+
+/** The photo, filling the available space, with the check's outline over it. */
+export function CropEditor(props: CropEditorProps): ReactElement {
+  const [viewport, setViewport] = useState<Size | null>(null);
+  return (
+    <View
+      role="group"
+      aria-label="Crop"
+      onLayout={(event) => setViewport(event.nativeEvent.layout)}
+      style={styles.viewport}
+    >
+      {viewport && <MeasuredCropEditor {...props} viewport={viewport} />}
+    </View>
+  );
+}
+
+function MeasuredCropEditor({
+  photo,
+  crop,
+  viewport,
+  onChange,
+}: CropEditorProps & { viewport: Size }): ReactElement {
+  const colors = useColors();
+  const [draggedCrop, setDraggedCrop] = useState<CheckCrop | null>(null);
+  const { scale, origin } = layOutPhoto(crop, viewport);
+  const corners = translateCorners(scaleCorners((draggedCrop ?? crop).corners, scale), origin);
+  const checkPath = `M${corners.map(({ x, y }) => `${x} ${y}`).join('L')}Z`;
+  const viewportPath = `M0 0H${viewport.width}V${viewport.height}H0Z`;
+  // The image is laid out unrotated, with the same center as the rotated photo.
+  const imageStyle = {
+    left: origin.x + ((crop.width - photo.width) * scale) / 2,
+    top: origin.y + ((crop.height - photo.height) * scale) / 2,
+    width: photo.width * scale,
+    height: photo.height * scale,
+    transform: [{ rotate: `${crop.rotationDegrees}deg` }],
+  };
+
+  function applyOffset(cornerIndex: number, { x, y }: Point): CheckCrop {
+    return moveCorner(crop, cornerIndex, { x: x / scale, y: y / scale });
+  }
+
+  return (
+    <>
+      <View
+        aria-hidden
+        style={[StyleSheet.absoluteFill, styles.frame, { backgroundColor: colors.surface }]}
+      >
+        <Image source={{ uri: photo.uri }} style={[styles.image, imageStyle]} />
+        <Svg width={viewport.width} height={viewport.height} style={StyleSheet.absoluteFill}>
+          <Path d={viewportPath + checkPath} fill={colors.shadow} fillRule="evenodd" />
+          <Path d={checkPath} fill="none" stroke={colors.primary} strokeWidth={2} />
+        </Svg>
+      </View>
+      {corners.map((position, index) => (
+        <CornerHandle
+          key={index}
+          label={`${CORNER_LABELS[index]} corner`}
+          position={position}
+          onDrag={(offset) => setDraggedCrop(applyOffset(index, offset))}
+          onMove={(offset) => {
+            setDraggedCrop(null);
+            onChange(applyOffset(index, offset));
+          }}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, minHeight: 150 },
+  frame: { overflow: 'hidden', borderRadius: radii.card },
+  image: { position: 'absolute' },
+});

@@ -1,0 +1,49 @@
+import { useIsFocused, useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, type ComponentProps, type ReactElement } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { useAnnouncement } from '@/components/ui/banner';
+import { ScreenLayout } from '@/components/ui/screen-layout';
+import { SecondaryText } from '@/components/ui/text';
+import { useClients } from '@/queries/clients';
+
+const STEP_COUNT = 3;
+
+interface StepLayoutProps extends ComponentProps<typeof ScreenLayout> {
+  stepNumber: number;
+}
+
+/** The steps share one route, so the system's back must lead to `onBack`, not out of the flow. */
+function useSystemBack(onBack: (() => void) | undefined): void {
+  const navigation = useNavigation();
+  const isIntercepted = useIsFocused() && onBack !== undefined;
+  const goBack = useEffectEvent(() => onBack?.());
+
+  useEffect(() => {
+    if (!isIntercepted) return;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [isIntercepted, navigation]);
+
+  useEffect(() => {
+    if (!isIntercepted || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      goBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isIntercepted]);
+}
+
+export function StepLayout({ stepNumber, ...props }: StepLayoutProps): ReactElement {
+  const progress = `${stepNumber} of ${STEP_COUNT}`;
+  useSystemBack(props.onBack);
+  useAnnouncement(`${props.title}, step ${progress}`);
+  return (
+    <ScreenLayout
+      headerAccessory={<SecondaryText maxFontSizeMultiplier={1.4}>{progress}</SecondaryText>}
+      dataUpdatedAt={useClients().dataUpdatedAt}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ThemeProvider } from 'react-native-paper';
+
+import { useDependencies } from '@/device/dependencies';
+import { CHECK_SIDE_LABELS, type CheckSide } from '@/domain/deposit-draft';
+import { darkTheme } from '@/theme/themes';
+
+import { CameraPanel, type CapturedPhoto } from '../components/camera-panel';
+import { CropPanel } from '../components/crop-panel';
+import { StepLayout } from '../components/step-layout';
+import type { DraftEditor } from '../hooks/use-draft-editor';
+
+interface CaptureStepProps {
+  side: CheckSide;
+  editor: DraftEditor;
+  onBack: () => void;
+  onSaved: () => void;
+}
+
+/** Photographs and crops one side. It is dark in both appearances, as camera apps are. */
+export function CaptureStep({ side, editor, onBack, onSaved }: CaptureStepProps): ReactElement {
+  const { fileStore } = useDependencies();
+  const [capturedPhoto, setCapturedPhoto] = useState<CapturedPhoto | null>(null);
+  useEffect(() => () => void fileStore.clearPhotoCache(), [fileStore]);
+
+  function retakePhoto(): void {
+    setCapturedPhoto(null);
+    void fileStore.clearPhotoCache();
+  }
+
+  return (
+    <ThemeProvider theme={darkTheme}>
+      {useIsFocused() && <StatusBar style="light" />}
+      <StepLayout
+        title={`${CHECK_SIDE_LABELS[side]} of check`}
+        stepNumber={2}
+        onBack={capturedPhoto ? retakePhoto : onBack}
+      >
+        {capturedPhoto ? (
+          <CropPanel
+            side={side}
+            capturedPhoto={capturedPhoto}
+            editor={editor}
+            onRetake={retakePhoto}
+            onSaved={onSaved}
+          />
+        ) : (
+          <CameraPanel side={side} onCapture={setCapturedPhoto} />
+        )}
+      </StepLayout>
+    </ThemeProvider>
+  );
+}
