@@ -5,6 +5,18 @@ import { computePercent, formatPercent } from './numbers';
 import { isTickerSymbol, normalizeSymbol } from './securities';
 
 type Position = Schemas['Position'];
+type PositionAmounts = Pick<Position, 'quantity' | 'marketValue' | 'costBasis'>;
+
+/** An import renumbers positions, so `id` only tells apart two positions in the same `symbol`. */
+export function findPosition(
+  positions: readonly Position[],
+  { id, symbol }: Pick<Position, 'id' | 'symbol'>,
+): Position | undefined {
+  const candidates = positions.filter((position) => position.symbol === symbol);
+  return candidates.length === 1
+    ? candidates[0]
+    : candidates.find((position) => position.id === id);
+}
 
 /** "25.0%" */
 export function formatAccountShare(position: Position, balance: Schemas['Balance']): string {
@@ -33,7 +45,7 @@ export function hasPriceMultiplier({ quantity, price, marketValue }: Position): 
   return difference > 0.01 + Math.abs(Number(marketValue)) * ROUNDING_TOLERANCE_RATIO;
 }
 
-export function isShort({ quantity, marketValue }: Position): boolean {
+export function isShort({ quantity, marketValue }: PositionAmounts): boolean {
   return Number(quantity ?? marketValue) < 0;
 }
 
@@ -42,7 +54,7 @@ export interface UnrealizedGain {
   percent: number | null;
 }
 
-export function computeUnrealizedGain(position: Position): UnrealizedGain | null {
+export function computeUnrealizedGain(position: PositionAmounts): UnrealizedGain | null {
   if (position.marketValue === null || position.costBasis === null) return null;
   const costBasis = parseCents(position.costBasis);
   // A short's cost basis is the proceeds of the sale, which custodians write with either sign.

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MaskAmountsButton } from '@/components/mask-amounts-button';
 import { QueryContent } from '@/components/ui/query-content';
 import { ScreenLayout } from '@/components/ui/screen-layout';
-import { TabbedList } from '@/components/ui/tabbed-list';
+import { TabbedList, type TabContent } from '@/components/ui/tabbed-list';
 import { formatAccountName } from '@/domain/accounts';
 import { useAccountDetails, type AccountDetails } from '@/queries/accounts';
 import { spacing } from '@/theme/metrics';
@@ -18,11 +18,13 @@ import { RestrictionBanner } from './components/restriction-banner';
 const TABS = [
   { value: 'positions', label: 'Positions' },
   { value: 'balances', label: 'Balances' },
+  { value: 'activity', label: 'Activity' },
 ] as const;
 
 interface AccountTabsProps {
   /** The route's `tab` parameter. A valid one opens the screen scrolled to that tab. */
   requestedTab: string | undefined;
+  activityContent: TabContent;
 }
 
 export function AccountScreen({
@@ -51,6 +53,7 @@ interface AccountListProps extends AccountTabsProps {
 function AccountList({
   details: { client, account, snapshot },
   requestedTab,
+  activityContent,
   onRefresh,
 }: AccountListProps): ReactElement {
   const positionsContent = useMemo(() => buildPositionsContent(snapshot), [snapshot]);
@@ -68,6 +71,7 @@ function AccountList({
       contentByTab={{
         positions: positionsContent,
         balances: { rows: [], footer: <Balances account={account} balance={snapshot.balance} /> },
+        activity: activityContent,
       }}
       initialTab={initialTab ?? 'positions'}
       isInitiallyPinned={initialTab !== undefined}

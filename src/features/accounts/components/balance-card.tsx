@@ -1,11 +1,19 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 
 import type { Schemas } from '@/api/types';
-import { MainAmountText } from '@/components/ui/amount-text';
 import { Card } from '@/components/ui/card';
-import { Overline } from '@/components/ui/headings';
-import { formatAsOf } from '@/domain/dates';
-import { parseCents } from '@/domain/money';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { selectSeries } from '@/domain/balance-chart';
+import { spacing } from '@/theme/metrics';
+
+import { BalanceChart } from './balance-chart';
+import { BalanceReadout } from './balance-readout';
+import { PerformanceSheet } from './performance-sheet';
+
+const RANGES: Schemas['HistoryRange'][] = ['1M', '3M', '6M', '1Y', 'YTD'];
+const RANGE_OPTIONS = RANGES.map((range) => ({ value: range, label: range }));
 
 interface BalanceCardProps {
   clientName: string;
@@ -13,10 +21,33 @@ interface BalanceCardProps {
 }
 
 export function BalanceCard({ clientName, snapshot }: BalanceCardProps): ReactElement {
+  const [range, setRange] = useState<Schemas['HistoryRange']>('1Y');
+  const [isExplanationOpen, setIsExplanationOpen] = useState(false);
+  const scrubIndex = useSharedValue<number | null>(null);
+  const series = useMemo(() => selectSeries(snapshot, range), [snapshot, range]);
   return (
-    <Card>
-      <Overline>{`${clientName} · As of ${formatAsOf(snapshot.balance.asOf)}`}</Overline>
-      <MainAmountText cents={parseCents(snapshot.balance.total)} />
+    <Card style={styles.card}>
+      <BalanceReadout
+        clientName={clientName}
+        balance={snapshot.balance}
+        series={series}
+        scrubIndex={scrubIndex}
+        onExplain={() => setIsExplanationOpen(true)}
+      />
+      <BalanceChart points={series.points} scrubIndex={scrubIndex} />
+      <SegmentedControl
+        label="Chart range"
+        options={RANGE_OPTIONS}
+        value={range}
+        onChange={setRange}
+      />
+      {isExplanationOpen && (
+        <PerformanceSheet series={series} onDismiss={() => setIsExplanationOpen(false)} />
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 2, paddingBottom: spacing.md },
+});

@@ -37,7 +37,7 @@ export function PositionRow({ position, balance }: PositionRowProps): ReactEleme
       }
       onPress={() =>
         router.push({
-          pathname: '/accounts/[accountId]/positions/[positionId]',
+          pathname: '/accounts/[accountId]/positions/[symbol]',
           params: { accountId, positionId, symbol },
         })
       }

@@ -1,0 +1,22 @@
+import type { Schemas } from '@/api/types';
+import { useAmountMask } from '@/components/ui/amount-text';
+import { maskFigures } from '@/domain/activity';
+import { parseOptionalCents, type Cents } from '@/domain/money';
+import type { ColorRole } from '@/theme/palettes';
+
+interface ActivityFigures {
+  /** With its quantities and prices masked while amounts are hidden. */
+  description: string;
+  amountProps: { cents: Cents | null; isChange: true; color: ColorRole };
+}
+
+export function useActivityFigures(activity: Schemas['Activity']): ActivityFigures {
+  const maskAmount = useAmountMask();
+  const cents = parseOptionalCents(activity.amount);
+  // Money that leaves the account is not a loss, so it has a sign but no color.
+  const color = cents !== null && cents > 0 ? 'gain' : 'onSurface';
+  return {
+    description: maskFigures(activity.description, maskAmount),
+    amountProps: { cents, isChange: true, color },
+  };
+}
