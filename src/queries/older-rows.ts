@@ -67,7 +67,8 @@ export function useOlderRows<Name extends Resource>(
     pagination: {
       status: getStatus(),
       fetchNextPage() {
-        if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
+        if (query.isFetchingNextPage || query.isError) return;
+        if (query.hasNextPage) void query.fetchNextPage();
       },
       retry: () => void (query.hasNextPage ? query.fetchNextPage() : query.refetch()),
       refetch: async () => isEnabled && query.refetch(),

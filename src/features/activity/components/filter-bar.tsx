@@ -17,8 +17,10 @@ import type { ActivityFilters } from '../hooks/use-activity-filters';
 import { CustomRangeSheet } from './custom-range-sheet';
 import { FilterChip } from './filter-chip';
 
+type DateOption = DatePreset | 'custom';
+
 const ALL_TYPES_LABEL = 'All types';
-const DATE_OPTIONS: Option<DatePreset | 'custom'>[] = [
+const DATE_OPTIONS: Option<DateOption>[] = [
   ...Object.entries(DATE_PRESET_LABELS).map(([preset, label]) => ({
     value: preset as DatePreset,
     label,
@@ -75,7 +77,7 @@ function DateFilterChip({ value, today, onChange }: DateFilterChipProps): ReactE
         onPress={() => setOpenSheet('presets')}
       />
       {openSheet === 'presets' && (
-        <OptionSheet
+        <OptionSheet<DateOption>
           title="Date range"
           options={DATE_OPTIONS}
           value={isPreset ? value : 'custom'}
