@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { scrollList, selectFilter, selectSection, startScrubbing } from '../support/account';
-import { openAccount } from '../support/navigation';
+import { openAccount, openTab } from '../support/navigation';
 import { signIn } from '../support/session';
 import { expect, test } from '../support/test';
 
@@ -98,6 +98,16 @@ test('the pinned tabs do not move when a shorter tab is selected', async ({ page
 
   await expect(page.getByText('Margin balance')).toBeInViewport();
   expect(await getTabsTop(page)).toBeCloseTo(pinnedTop, 0);
+});
+
+test('a rejected order’s alert opens the account scrolled to its orders', async ({ page }) => {
+  await signIn(page);
+  await openTab(page, 'Alerts');
+
+  await page.getByRole('button', { name: /^(?!Dismiss).*AMZN/ }).click();
+
+  await expect(page.getByRole('button', { name: /Buy 25 AMZN.*Rejected$/ })).toBeInViewport();
+  await expect(page.getByRole('tablist', { name: 'Chart range' })).not.toBeInViewport();
 });
 
 test('scrolling through all dates loads pages up to the last one', async ({ page }) => {

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 /** Selects a chart range, a tab of the account or a segment of its activity. */
 export async function selectSection(page: Page, name) {
@@ -18,7 +18,15 @@ export async function selectFilter(page: Page, filterName, optionName) {
   await page.getByRole('radio', { name: optionName }).click();
 }
 
+/** Scrolls to the end of the list, where the account's tabs are pinned, and selects one. */
+export async function selectPinnedTab(page: Page, name) {
+  await scrollList(page, 20_000);
+  await expect(page.getByRole('tablist', { name: 'Chart range' })).not.toBeInViewport();
+  await expect(page.getByRole('tab', { name })).toBeInViewport();
+  await selectSection(page, name);
+}
+
 export async function scrollList(page: Page, distance) {
-  await page.mouse.move(195, 500);
+  await page.mouse.move(8, 500);
   await page.mouse.wheel(0, distance);
 }

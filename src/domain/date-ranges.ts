@@ -85,9 +85,9 @@ export function shiftMonth(month: string, monthCount: number): string {
   return format(addMonths(parseISO(month), monthCount), 'yyyy-MM');
 }
 
-/** "November 2026" */
+/** "Nov 2026" */
 export function formatMonth(month: string): string {
-  return format(parseISO(month), 'MMMM yyyy');
+  return format(parseISO(month), 'MMM yyyy');
 }
 
 /** Six weeks from Sunday, so that every month has one height. Days of other months are null. */

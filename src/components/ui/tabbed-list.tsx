@@ -36,6 +36,9 @@ interface TabbedListProps<Tab extends string> {
   onRefresh: () => Promise<unknown>;
 }
 
+/** A scroll view rounds its offset to whole pixels. */
+const OFFSET_TOLERANCE = 1;
+
 const renderRow: ListRenderItem<TabRow> = ({ item }) => item.element;
 const getRowKey = (row: TabRow): string => row.key;
 const getRowType = (row: TabRow): string => row.type;
@@ -108,7 +111,9 @@ export function TabbedList<Tab extends string>({
         ListFooterComponent={content.footer}
         contentContainerStyle={[styles.content, { minHeight }]}
         onCommitLayoutEffect={applyInitialScroll}
-        onScroll={({ nativeEvent }) => setIsPinned(nativeEvent.contentOffset.y > summaryHeight)}
+        onScroll={({ nativeEvent }) =>
+          setIsPinned(nativeEvent.contentOffset.y > summaryHeight - OFFSET_TOLERANCE)
+        }
         onEndReached={content.onEndReached}
         onRefresh={() => Promise.all([onRefresh(), content.onRefresh?.()])}
       />

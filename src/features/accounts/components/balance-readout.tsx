@@ -6,7 +6,7 @@ import { ChangeText, MainAmountText, PercentChangeText } from '@/components/ui/a
 import { Overline } from '@/components/ui/headings';
 import { Icon } from '@/components/ui/icon';
 import { useIsSingleColumn } from '@/components/ui/list-row';
-import { SecondaryText } from '@/components/ui/text';
+import { SecondaryText, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { computeChange, type BalanceSeries } from '@/domain/balance-chart';
 import { formatAsOf, formatDate } from '@/domain/dates';
@@ -48,9 +48,12 @@ export function BalanceReadout({
           <Overline numberOfLines={1} style={!isSingleColumn && styles.fill}>
             {clientName}
           </Overline>
-          <Overline color={point ? 'primary' : 'onSurfaceVariant'}>
+          <Text
+            variant={point ? 'labelSmall' : 'notice'}
+            color={point ? 'primary' : 'onSurfaceVariant'}
+          >
             {point ? formatDate(point.date) : `As of ${formatAsOf(balance.asOf)}`}
-          </Overline>
+          </Text>
         </View>
         <MainAmountText cents={point ? point.value : parseCents(balance.total)} />
       </View>
@@ -58,21 +61,21 @@ export function BalanceReadout({
         <Touchable
           accessibilityHint="Explains change and return"
           onPress={onExplain}
-          style={[styles.row, styles.performance]}
+          style={styles.performance}
         >
-          <View style={styles.fill}>
-            <SecondaryText>
-              <ChangeText {...change} /> includes deposits
-            </SecondaryText>
-            <SecondaryText>
+          <SecondaryText>
+            <ChangeText {...change} /> includes deposits
+          </SecondaryText>
+          <View style={styles.row}>
+            <SecondaryText style={styles.shrink}>
               <PercentChangeText variant="labelMedium" percent={series.netReturnPercent} />
               {` return net of deposits, ${series.range}`}
             </SecondaryText>
+            <Icon name="information-outline" size={16} color="primary" />
           </View>
-          <Icon name="information-outline" size={20} color="onSurfaceVariant" />
         </Touchable>
       ) : (
-        <View style={[styles.row, styles.performance]}>
+        <View style={styles.performance}>
           <SecondaryText>Not enough history to show a change.</SecondaryText>
         </View>
       )}
@@ -81,7 +84,13 @@ export function BalanceReadout({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   fill: { flex: 1 },
-  performance: { minHeight: sizes.touchTarget, marginTop: -spacing.xs },
+  shrink: { flexShrink: 1 },
+  performance: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+    marginTop: -spacing.xs,
+  },
 });

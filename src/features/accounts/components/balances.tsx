@@ -8,6 +8,7 @@ import { ActionButton } from '@/components/ui/buttons';
 import { ListGroup } from '@/components/ui/list-group';
 import { DetailRow } from '@/components/ui/list-row';
 import { SecondaryText } from '@/components/ui/text';
+import { getIneligibilityReason } from '@/domain/deposit-rules';
 import { parseOptionalCents } from '@/domain/money';
 import { spacing } from '@/theme/metrics';
 
@@ -26,8 +27,6 @@ interface BalancesProps {
 
 export function Balances({ account, balance }: BalancesProps): ReactElement {
   const router = useRouter();
-  const canDeposit =
-    account.depositEligible && !['NoDeposits', 'Frozen'].includes(account.restriction.type);
   return (
     <View style={styles.stack}>
       <ListGroup>
@@ -39,7 +38,7 @@ export function Balances({ account, balance }: BalancesProps): ReactElement {
           />
         ))}
       </ListGroup>
-      {canDeposit ? (
+      {getIneligibilityReason(account) === null ? (
         <ActionButton
           label="Deposit check"
           icon="camera-outline"

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '@/api/types';
 import { AmountText, FigureText } from '@/components/ui/amount-text';
 import { ListRow } from '@/components/ui/list-row';
-import { StatusBadge } from '@/components/ui/status-badge';
 import { parseOptionalCents } from '@/domain/money';
 import { formatAccountShare, hasPriceMultiplier, isShort } from '@/domain/positions';
 
@@ -25,7 +24,6 @@ export function PositionRow({ position, balance }: PositionRowProps): ReactEleme
     <ListRow
       title={symbol}
       subtitle={position.description}
-      badge={isShort(position) && <StatusBadge label="Short" tone="neutral" />}
       values={
         <>
           <AmountText cents={parseOptionalCents(position.marketValue)} />
@@ -44,6 +42,7 @@ export function PositionRow({ position, balance }: PositionRowProps): ReactEleme
     >
       <FigureText variant="bodySmall" color="onSurfaceVariant">
         {isValueTheProduct ? `${quantity} × ${price}` : `Qty ${quantity} · Price ${price}`}
+        {isShort(position) && ' · Short'}
       </FigureText>
     </ListRow>
   );

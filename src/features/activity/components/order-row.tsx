@@ -18,7 +18,9 @@ export function OrderRow({ order }: { order: Schemas['Order'] }): ReactElement {
   const fillPercent = computeFillPercent(order);
   return (
     <ListRow
-      leading={<IconTile icon={order.side === 'Buy' ? 'tray-arrow-down' : 'tray-arrow-up'} />}
+      leading={
+        <IconTile icon={order.side === 'Buy' ? 'plus-circle-outline' : 'minus-circle-outline'} />
+      }
       title={instruction}
       // Open orders are not under a day heading.
       subtitle={`${terms} · ${isOpenOrder(order) ? formatShortDate(placedAt) : formatTime(placedAt)}`}

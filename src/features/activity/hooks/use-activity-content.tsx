@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { TabContent } from '@/components/ui/tabbed-list';
 import type { ActivityCriteria } from '@/domain/activity';
@@ -36,6 +36,10 @@ export function useActivityContent(
     () => (isOrders ? buildOrderTabRows(orders.rows) : buildActivityTabRows(activity.rows)),
     [isOrders, orders.rows, activity.rows],
   );
+  useEffect(() => {
+    // A page of orders can have no match, and an empty list does not report its end.
+    if (rows.length === 0) pagination.fetchNextPage();
+  }, [rows, pagination]);
   if (!snapshot) return { rows };
 
   const pendingCount = snapshot.activity.filter(({ status }) => status === 'Pending').length;
