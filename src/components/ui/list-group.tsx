@@ -24,7 +24,7 @@ export function ListCell({ isFirst, isLast, children }: ListCellProps): ReactEle
       ]}
     >
       {children}
-      {!isLast && <Divider bold style={styles.divider} />}
+      {!isLast && <Divider bold style={[styles.divider, isFirst && styles.firstDivider]} />}
     </View>
   );
 }
@@ -56,4 +56,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.list,
   },
   divider: { marginHorizontal: spacing.md },
+  // Offsets the top border. FlashList ignores a one-pixel difference in height, and leaves a gap.
+  firstDivider: { marginTop: -1 },
 });

@@ -115,9 +115,16 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   body: { flex: 1, gap: spacing.xs },
-  twoColumnBody: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  twoColumnBody: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   lines: { gap: 2 },
-  titleColumn: { flex: 1 },
+  // Figures that would leave the title less than this basis wrap below it.
+  titleColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
   alignStart: { alignItems: 'flex-start' },
   alignEnd: { alignItems: 'flex-end' },
   subtitleLine: {
