@@ -4,6 +4,7 @@ import {
   useQueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { useDependencies } from '@/device/dependencies';
@@ -12,8 +13,9 @@ import { useAdvisor } from '@/store/session';
 
 import { useCachedQuery } from './cached-query';
 import type { DataQuery } from './data-query';
+import { useRecentDeposits } from './deposits';
 
-export const ALERTS_QUERY_KEY = ['alerts'];
+const ALERTS_QUERY_KEY = ['alerts'];
 const DISMISSED_QUERY_KEY = ['dismissed-alerts'];
 
 /** The tab's count never remounts, so only an interval brings in a new import's alerts. */
@@ -26,6 +28,18 @@ export function useAlerts(): DataQuery<Schemas['Alert'][]> {
     select: (body: Schemas['AlertList']) => body.items,
     refetchInterval: REFETCH_INTERVAL_MS,
   });
+}
+
+/** Deposits update live, so a rejection raises its alert without waiting for the interval. */
+export function useRefetchAlertsOnRejection(): void {
+  const queryClient = useQueryClient();
+  const deposits = useRecentDeposits().data?.items ?? [];
+  const rejectedIds = deposits
+    .flatMap(({ id, status }) => (status === 'Rejected' ? id : []))
+    .join();
+  useEffect(() => {
+    if (rejectedIds) void queryClient.invalidateQueries({ queryKey: ALERTS_QUERY_KEY });
+  }, [queryClient, rejectedIds]);
 }
 
 export function useDismissedAlertIds(): DataQuery<string[]> {

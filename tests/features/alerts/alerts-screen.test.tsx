@@ -1,6 +1,7 @@
 import { buildAlert } from '@dev/fake-api/responses/alerts';
 import { advisor, buildSignInResult } from '@dev/fake-api/responses/auth';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildDeposit } from '@dev/fake-api/responses/deposits';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { api, device, launchSignedIn } from '@tests/support/application';
 import { pressButton } from '@tests/support/session';
 
@@ -39,6 +40,18 @@ test('the tab counts the server’s alerts and drafts from an earlier day', asyn
   await launchWithAlerts([marginAlert]);
 
   expect(await screen.findByRole('tab', { name: 'Alerts, 2' })).toBeOnTheScreen();
+});
+
+test('a deposit rejected while the app is open raises its alert at once', async () => {
+  await launchWithAlerts([]);
+  await screen.findByText('Nothing needs attention');
+  await waitFor(() => expect(device.openSocket.openSockets.size).toBe(1));
+  api.respond('GET /deposits', { items: [buildDeposit({ status: 'Rejected' })], nextCursor: null });
+  api.respond('GET /alerts', { items: [buildAlert({ kind: 'RejectedDeposit', depositId: '7' })] });
+
+  await act(() => device.openSocket.openSockets.forEach((socket) => socket.onDepositsChanged()));
+
+  expect(await screen.findByText('Check rejected')).toBeOnTheScreen();
 });
 
 test('hiding amounts masks an alert’s amount', async () => {

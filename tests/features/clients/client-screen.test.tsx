@@ -1,5 +1,6 @@
+import { buildAccountSnapshot } from '@dev/fake-api/responses/accounts';
 import { buildClient } from '@dev/fake-api/responses/clients';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { api, device, launchSignedIn } from '@tests/support/application';
 import { findHeading, pressButton } from '@tests/support/session';
 import { Platform } from 'react-native';
@@ -46,6 +47,22 @@ test('combined holdings merge a symbol across the client’s accounts', async ()
   expect(await findPositionRow()).toHaveTextContent(
     /80 shares · 2 accounts\$16,000\.00\+\$3,000\.00/,
   );
+});
+
+test('combined holdings come from the cache when the server is unreachable', async () => {
+  api.respond('GET /account-snapshots', {
+    items: ['11', '12'].map((accountId) => buildAccountSnapshot({ accountId })),
+    nextCursor: null,
+  });
+  api.fail('GET /accounts/{account_id}/snapshot', 'disconnect');
+  const { cache } = await launchSignedIn();
+  await waitFor(async () =>
+    expect(await cache.getStore().read('/accounts/12/snapshot')).toBeTruthy(),
+  );
+
+  await pressButton(/Margaret Alvarez/);
+
+  expect(await findPositionRow()).toHaveTextContent(/80 shares/);
 });
 
 test('hiding amounts masks every amount and quantity', async () => {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { createTabIcon, TabBar } from '@/components/tab-bar';
 import { useAlertBadge } from '@/features/alerts/hooks/use-alert-feed';
+import { useRefetchAlertsOnRejection } from '@/queries/alerts';
 
 const TAB_OPTIONS = {
   clients: {
@@ -17,6 +18,7 @@ const TAB_OPTIONS = {
 
 export default function TabsLayout(): ReactElement {
   const alertBadge = useAlertBadge();
+  useRefetchAlertsOnRejection();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" options={TAB_OPTIONS.clients} />

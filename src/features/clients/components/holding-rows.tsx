@@ -7,6 +7,7 @@ import { GroupHeading, Overline } from '@/components/ui/headings';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SecondaryText } from '@/components/ui/text';
+import { useIsNarrowWindow } from '@/components/ui/use-is-narrow-window';
 import type { CombinedHoldings, CombinedPosition } from '@/domain/combined-holdings';
 import type { Cents } from '@/domain/money';
 import { computePercent, formatCount, formatPercent } from '@/domain/numbers';
@@ -32,6 +33,7 @@ export function CombinedPositionRow({
   grossValue,
 }: CombinedPositionRowProps): ReactElement {
   const router = useRouter();
+  const separator = useIsNarrowWindow() ? '\n' : ' · ';
   const maskAmount = useAmountMask();
   const { symbol, description, quantity, accountCount, marketValue, unrealizedGain } = position;
   const details = [
@@ -52,7 +54,7 @@ export function CombinedPositionRow({
       onPress={isTickerSymbol(symbol) ? openQuote : undefined}
     >
       {description ? <SecondaryText numberOfLines={1}>{description}</SecondaryText> : null}
-      {details.length > 0 && <SecondaryText>{details.join(' · ')}</SecondaryText>}
+      {details.length > 0 && <SecondaryText>{details.join(separator)}</SecondaryText>}
     </ListRow>
   );
 }
