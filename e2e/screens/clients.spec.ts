@@ -1,18 +1,15 @@
 import type { Page } from '@playwright/test';
 
+import { scrollList } from '../support/account';
 import { API_URL } from '../support/addresses';
 import { captureState } from '../support/capture-state';
+import { startDeposit } from '../support/deposit-check';
 import { goBack, openClient, openTab, searchClients } from '../support/navigation';
-import { logins, signIn } from '../support/session';
+import { logins, resumeAfterMinutes, signIn } from '../support/session';
 import { test } from '../support/test';
 
 async function pressButton(page: Page, name) {
   await page.getByRole('button', { name }).click();
-}
-
-async function scrollBy(page: Page, distance) {
-  await page.mouse.move(160, 400);
-  await page.mouse.wheel(0, distance);
 }
 
 /** Holds the matching API requests. The returned function answers them, and later ones, with 500. */
@@ -74,9 +71,9 @@ test('Client, holders and alerts', async ({ page }) => {
   await pressButton(page, 'Call');
   await captureState(page, 'client-call-failed');
   await pressButton(page, 'Done');
-  await scrollBy(page, 540);
+  await scrollList(page, 540);
   await captureState(page, 'client-holdings', { isContent: true });
-  await scrollBy(page, 5000);
+  await scrollList(page, 5000);
   await captureState(page, 'client-holdings-end');
   await goBack(page);
 
@@ -96,7 +93,7 @@ test('Client, holders and alerts', async ({ page }) => {
   await captureState(page, 'holders-offline-hidden');
   await goBack(page);
   await openClient(page, 'Margaret Alvarez');
-  await scrollBy(page, 300);
+  await scrollList(page, 300);
   await captureState(page, 'client-offline-hidden');
   await goBack(page);
   await pressButton(page, 'Cancel search');
@@ -148,6 +145,26 @@ test('Extreme names, amounts and missing details', async ({ page }) => {
   await goBack(page);
   await openTab(page, 'Alerts');
   await captureState(page, 'alerts-extreme', { isContent: true });
+});
+
+test('An open draft, a failed refresh and a reassigned client', async ({ page }) => {
+  await signIn(page);
+  await startDeposit(page, '500');
+  await goBack(page);
+  await page.getByText('Unfinished deposit').waitFor();
+  await captureState(page, 'clients-draft');
+
+  await page.route(`${API_URL}/clients`, (route) => route.fulfill({ status: 500 }));
+  await resumeAfterMinutes(page, 1);
+  await page.getByText('Couldn’t refresh.').waitFor();
+  await captureState(page, 'clients-stale');
+
+  await openClient(page, 'Margaret Alvarez');
+  await captureState(page, 'client-stale');
+  await page.route(`${API_URL}/clients`, (route) => route.fulfill({ json: { items: [] } }));
+  await pressButton(page, 'Try again');
+  await page.getByText('Client not available').waitFor();
+  await captureState(page, 'client-unavailable');
 });
 
 test('No clients', async ({ page }) => {
