@@ -1,11 +1,7 @@
 """Runs the image checks on uploads, and reports a refusal as a 422."""
 
-from concurrent.futures import Executor, Future, ThreadPoolExecutor
-from functools import cache
+from concurrent.futures import Future
 from http import HTTPStatus
-from typing import cast
-
-from gevent import monkey, threadpool
 
 from repbook.check_images.analysis import (
     CheckImage,
@@ -17,11 +13,11 @@ from repbook.check_images.analysis import (
 )
 from repbook.deposits import schemas
 from repbook.errors import ApiError
+from repbook.native_threads import get_native_executor
 
 # Per process. It bounds the memory that decoded photos take.
 MAX_PARALLEL_IMAGE_COUNT = 2
 
-# A refusal is returned and not raised, because gevent prints whatever a pool thread raises.
 AnalysisOutcome = CheckImage | ImageRejectedError
 
 
@@ -46,14 +42,6 @@ def analyze_both_sides(form: schemas.DepositForm) -> tuple[CheckImage, CheckImag
     return front, back
 
 
-@cache
-def _get_executor() -> Executor:
-    """Return a pool of native threads: in a greenlet, image work would stall every request."""
-    if monkey.is_module_patched("threading"):
-        return cast(Executor, threadpool.ThreadPoolExecutor(MAX_PARALLEL_IMAGE_COUNT))
-    return ThreadPoolExecutor(MAX_PARALLEL_IMAGE_COUNT)
-
-
 def _start_analysis(
     data: bytes, side: Side, corners: list[schemas.CheckCorner] | None
 ) -> Future[AnalysisOutcome]:
@@ -63,7 +51,7 @@ def _start_analysis(
         except ImageRejectedError as error:
             return error
 
-    return _get_executor().submit(analyze_image)
+    return get_native_executor("images", MAX_PARALLEL_IMAGE_COUNT).submit(analyze_image)
 
 
 def _wait_for_image(future: Future[AnalysisOutcome]) -> CheckImage:

@@ -11,14 +11,16 @@ from typing import Annotated
 
 import feedparser
 from feedparser import FeedParserDict
-from gevent import get_hub, monkey
 from pydantic import AnyUrl, TypeAdapter, UrlConstraints, ValidationError
 
 from repbook.market.feeds import FeedError
 from repbook.market.schemas import NewsItem
+from repbook.native_threads import get_native_executor
 
 MAX_ITEM_COUNT = 50
 MAX_TEXT_LENGTH = 600
+# A large feed takes about a second of CPU.
+PARSING_THREAD_COUNT = 4
 UNIX_EPOCH_YEAR = 1970
 
 HIDDEN_TAGS = {"script", "style"}
@@ -53,12 +55,8 @@ class TextExtractor(HTMLParser):
 
 def parse_news(body: bytes, symbol: str) -> list[NewsItem]:
     """Return the entries of `body` that have a headline and an HTTPS link."""
-    items: list[NewsItem] | None
-    if monkey.is_module_patched("threading"):
-        # A large feed takes about a second of CPU, which in a greenlet would stall the worker.
-        items = get_hub().threadpool.apply(_parse_document, (body, symbol))
-    else:
-        items = _parse_document(body, symbol)
+    executor = get_native_executor("news", PARSING_THREAD_COUNT)
+    items = executor.submit(_parse_document, body, symbol).result()
     if items is None:
         raise FeedError("body is neither RSS nor Atom")
     return items
