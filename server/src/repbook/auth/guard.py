@@ -6,7 +6,6 @@ from flask import g, request
 from flask_openapi3.blueprint import APIBlueprint
 
 from repbook.advisors.models import Advisor
-from repbook.auth.errors import AuthError, AuthErrorCode
 from repbook.auth.models import AdvisorSession
 from repbook.auth.tokens import authenticate_access_token
 from repbook.clock import get_current_time
@@ -32,10 +31,9 @@ def require_active_session() -> None:
 
 
 def get_bearer_token() -> str:
+    """Return the request's bearer token, or an empty string, which matches no credential."""
     scheme, _, token = request.headers.get("Authorization", "").partition(" ")
-    if scheme.lower() != "bearer":
-        raise AuthError(AuthErrorCode.INVALID_TOKEN)
-    return token
+    return token if scheme.lower() == "bearer" else ""
 
 
 def get_current_session() -> AdvisorSession:

@@ -2,9 +2,10 @@
 
 from http import HTTPStatus
 
-from flask import Response, g, request
+from flask import Response, g
 from flask_openapi3.blueprint import APIBlueprint
 
+from repbook.auth.guard import get_bearer_token
 from repbook.back_office import service
 from repbook.back_office.api_keys import find_active_api_key
 from repbook.back_office.schemas import (
@@ -32,8 +33,7 @@ blueprint = APIBlueprint(
 
 @blueprint.before_request
 def require_api_key() -> None:
-    scheme, _, secret = request.headers.get("Authorization", "").partition(" ")
-    api_key = find_active_api_key(secret) if scheme.lower() == "bearer" else None
+    api_key = find_active_api_key(get_bearer_token())
     if api_key is None:
         message = "The API key is missing, unknown or revoked."
         raise ApiError(HTTPStatus.UNAUTHORIZED, "invalid_api_key", message)
