@@ -1,8 +1,8 @@
-import time
 from datetime import timedelta
 
 import pytest
 
+from benchmarks.deployment import wait_until
 from repbook.advisors.service import disable_advisor, revoke_sessions
 from repbook.auth.sessions import issue_access_token
 from repbook.auth.tokens import issue_refresh_token
@@ -12,19 +12,10 @@ from repbook.extensions import socketio
 from tests.support.deposits import create_deposit, set_status
 from tests.support.factories import create_advisor
 
-TIMEOUT_SECONDS = 10
-
 
 def set_idle_time(session, idle_time):
     session.last_activity_at = get_current_time() - idle_time
     db.session.commit()
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not condition() and time.monotonic() < deadline:
-        time.sleep(0.05)
-    return condition()
 
 
 def receive_events(socket_client):

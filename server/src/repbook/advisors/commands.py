@@ -4,31 +4,15 @@ import sys
 
 import click
 import pyotp
-from flask.cli import AppGroup
 
 from repbook.advisors import service
 from repbook.advisors.models import Advisor
-from repbook.advisors.validation import AdvisorError
 from repbook.auth.lockout import get_lock_expiry
 from repbook.auth.totp import build_provisioning_uri
 from repbook.clock import get_current_time
+from repbook.command_group import CommandGroup
 
-
-class AdvisorGroup(AppGroup):
-    """Reports an `AdvisorError` as one line and exit code 1."""
-
-    def invoke(self, ctx: click.Context) -> object:
-        try:
-            return super().invoke(ctx)
-        except AdvisorError as error:
-            raise click.ClickException(str(error)) from error
-
-
-advisors_group = AdvisorGroup(
-    "advisors",
-    help="Create and manage advisors.",
-    epilog="Exit codes: 0 done; 1 refused, and nothing changed; 2 invalid usage.",
-)
+advisors_group = CommandGroup("advisors", "Create and manage advisors.")
 
 phone_option = click.option(
     "--phone",

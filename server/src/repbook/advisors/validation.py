@@ -2,13 +2,15 @@
 
 import re
 
+from click import ClickException
+
 from repbook.advisors.schemas import normalize_user_id
 from repbook.auth.passwords import MAX_PASSWORD_LENGTH
 from repbook.context import get_settings
 
 
-class AdvisorError(Exception):
-    """An administrative change was refused. The message is for the administrator."""
+class AdvisorError(ClickException):
+    """A refused change. The CLI prints the message and exits with status 1."""
 
 
 def parse_user_id(text: str) -> str:

@@ -1,12 +1,12 @@
 """The `api-keys` commands."""
 
 import click
-from flask.cli import AppGroup
 
 from repbook.back_office import api_keys
 from repbook.clock import get_current_time
+from repbook.command_group import CommandGroup
 
-api_keys_group = AppGroup("api-keys", help="Manage back-office API keys.")
+api_keys_group = CommandGroup("api-keys", "Manage back-office API keys.")
 
 
 @api_keys_group.command("create")

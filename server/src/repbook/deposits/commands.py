@@ -1,26 +1,26 @@
 """The `deposits` commands."""
 
-from datetime import datetime
+from datetime import date
 from pathlib import Path
-from typing import get_args
+from typing import IO, get_args
 
 import click
-from flask.cli import AppGroup
 from pydantic import ValidationError
 
 from repbook.back_office import service
 from repbook.back_office.blotter import export_blotter
 from repbook.back_office.schemas import BackOfficeQuery, DecisionStatus, DepositDecision
 from repbook.clock import EASTERN, get_current_time
+from repbook.command_group import CommandGroup
 from repbook.deposits.models import DepositStatus
 from repbook.deposits.queries import get_deposit_row
 from repbook.errors import ApiError
+from repbook.export_options import add_export_options
 
 CLI_ACTOR = "cli"
-DATE_TYPE = click.DateTime(["%Y-%m-%d"])
 ROW_FORMAT = "{:<13}  {:<16}  {:<8}  {:>12}  {:<11}  {}"
 
-deposits_group = AppGroup("deposits", help="Review, decide and export check deposits.")
+deposits_group = CommandGroup("deposits", "Review, decide and export check deposits.")
 
 
 @deposits_group.command("list")
@@ -68,15 +68,7 @@ def set_deposit_status(reference: str, status: str, reason: str | None) -> None:
 
 
 @deposits_group.command("export")
-@click.option("--from", "from_date", type=DATE_TYPE, help="First Eastern date of submission.")
-@click.option("--to", "to_date", type=DATE_TYPE, help="Last Eastern date of submission.")
-@click.option(
-    "--output",
-    "output_path",
-    type=click.Path(dir_okay=False, allow_dash=True),
-    default="-",
-    help="The CSV file. Default: standard output.",
-)
+@add_export_options
 @click.option(
     "--images",
     "image_directory",
@@ -84,25 +76,14 @@ def set_deposit_status(reference: str, status: str, reason: str | None) -> None:
     help="Also write REFERENCE-front.jpg and REFERENCE-back.jpg here, unencrypted.",
 )
 def export_deposits(
-    from_date: datetime | None,
-    to_date: datetime | None,
-    output_path: str,
-    image_directory: Path | None,
+    output: IO[str], from_date: date | None, to_date: date | None, image_directory: Path | None
 ) -> None:
     """Write the checks-received blotter as CSV.
 
     It has one row per allocation, with the full account number and the time of each status.
-    Cancelled and rejected deposits are included.
+    It covers the deposits submitted in the date range, cancelled and rejected ones included.
     """
-    if from_date and to_date and from_date > to_date:
-        raise click.BadParameter("must not be after --to", param_hint="--from")
-    try:
-        with click.open_file(output_path, "w", encoding="utf-8") as output:
-            export_blotter(
-                output, from_date and from_date.date(), to_date and to_date.date(), image_directory
-            )
-    except OSError as error:
-        raise click.ClickException(f"The export is incomplete: {error}") from error
+    export_blotter(output, from_date, to_date, image_directory)
 
 
 def _echo_row(*cells: str) -> None:

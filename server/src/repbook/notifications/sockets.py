@@ -44,6 +44,10 @@ class SocketRegistry:
                 session_id = authenticate_access_token(str(token), get_current_time()).id
         except AuthError as error:
             raise exceptions.ConnectionRefusedError(error.body.code) from error
+        except SQLAlchemyError as error:
+            # Any other exception gets no reply, and the app would wait instead of reconnecting.
+            logger.error("database_unavailable", exc_info=error)
+            raise exceptions.ConnectionRefusedError("database_unavailable") from error
         self._server.enter_room(socket_id, session_id)
         self._session_ids_by_socket_id[socket_id] = session_id
         if not self._is_polling:
