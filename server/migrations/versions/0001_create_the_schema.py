@@ -67,6 +67,77 @@ def upgrade() -> None:
         op.f("ix_audit_events_occurred_at"), "audit_events", ["occurred_at"], unique=False
     )
     op.create_table(
+        "clients",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("external_id", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("advisor_id", sa.BigInteger(), nullable=False),
+        sa.Column("full_name", sa.String(length=200), nullable=False),
+        sa.Column("phone", sa.String(length=40), nullable=True),
+        sa.Column("email", sa.String(length=254), nullable=True),
+        sa.Column("address_line1", sa.String(length=200), nullable=True),
+        sa.Column("city", sa.String(length=100), nullable=True),
+        sa.Column("state", sa.String(length=50), nullable=True),
+        sa.Column("zip", sa.String(length=20), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("external_id", name=op.f("uq_clients_external_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_index(op.f("ix_clients_advisor_id"), "clients", ["advisor_id"], unique=False)
+    op.create_table(
+        "accounts",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("client_id", sa.BigInteger(), nullable=False),
+        sa.Column("encrypted_number", sa.VARBINARY(length=128), nullable=False),
+        sa.Column("number_digest", sa.BINARY(length=32), nullable=False),
+        sa.Column("number_last4", sa.String(length=4), nullable=False),
+        sa.Column(
+            "registration",
+            sa.Enum(
+                "Individual",
+                "Joint",
+                "IRA",
+                "Roth",
+                "Trust",
+                name="registration",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("deposit_eligible", sa.Boolean(), nullable=False),
+        sa.Column(
+            "restriction_type",
+            sa.Enum(
+                "None",
+                "CloseOnly",
+                "NoDeposits",
+                "Frozen",
+                name="restrictiontype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("restriction_reason", sa.String(length=255), nullable=True),
+        sa.Column("restriction_since", sa.Date(), nullable=True),
+        sa.Column("closed_on", sa.Date(), nullable=True),
+        sa.Column("total_value", sa.Numeric(precision=15, scale=2), nullable=False),
+        sa.Column("day_change", sa.Numeric(precision=15, scale=2), nullable=True),
+        sa.Column("cash", sa.Numeric(precision=15, scale=2), nullable=True),
+        sa.Column("margin", sa.Numeric(precision=15, scale=2), nullable=True),
+        sa.Column("money_market", sa.Numeric(precision=15, scale=2), nullable=True),
+        sa.Column("available_to_withdraw", sa.Numeric(precision=15, scale=2), nullable=True),
+        sa.Column("as_of", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("data_version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_accounts_client_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("number_digest", name=op.f("uq_accounts_number_digest")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_index(op.f("ix_accounts_client_id"), "accounts", ["client_id"], unique=False)
+    op.create_table(
         "advisor_sessions",
         sa.Column("id", sa.String(length=36, collation="utf8mb4_bin"), nullable=False),
         sa.Column("advisor_id", sa.BigInteger(), nullable=False),
@@ -117,27 +188,6 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_ci",
     )
     op.create_index(op.f("ix_challenges_advisor_id"), "challenges", ["advisor_id"], unique=False)
-    op.create_table(
-        "clients",
-        sa.Column("id", sa.BigInteger(), nullable=False),
-        sa.Column("external_id", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
-        sa.Column("advisor_id", sa.BigInteger(), nullable=False),
-        sa.Column("full_name", sa.String(length=200), nullable=False),
-        sa.Column("phone", sa.String(length=40), nullable=True),
-        sa.Column("email", sa.String(length=254), nullable=True),
-        sa.Column("address_line1", sa.String(length=200), nullable=True),
-        sa.Column("city", sa.String(length=100), nullable=True),
-        sa.Column("state", sa.String(length=50), nullable=True),
-        sa.Column("zip", sa.String(length=20), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["advisor_id"], ["advisors.id"], name=op.f("fk_clients_advisor_id")
-        ),
-        sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint("external_id", name=op.f("uq_clients_external_id")),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_unicode_ci",
-    )
-    op.create_index(op.f("ix_clients_advisor_id"), "clients", ["advisor_id"], unique=False)
     op.create_table(
         "deposits",
         sa.Column("id", sa.BigInteger(), nullable=False),
@@ -213,58 +263,81 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_ci",
     )
     op.create_table(
-        "accounts",
+        "activities",
         sa.Column("id", sa.BigInteger(), nullable=False),
-        sa.Column("client_id", sa.BigInteger(), nullable=False),
-        sa.Column("encrypted_number", sa.VARBINARY(length=128), nullable=False),
-        sa.Column("number_digest", sa.BINARY(length=32), nullable=False),
-        sa.Column("number_last4", sa.String(length=4), nullable=False),
+        sa.Column("account_id", sa.BigInteger(), nullable=False),
+        sa.Column("source_key", sa.BINARY(length=32), nullable=False),
         sa.Column(
-            "registration",
+            "kind",
             sa.Enum(
-                "Individual",
-                "Joint",
-                "IRA",
-                "Roth",
-                "Trust",
-                name="registration",
+                "Trade",
+                "Deposit",
+                "Withdrawal",
+                "Dividend",
+                "Interest",
+                "Fee",
+                "Transfer",
+                "Other",
+                name="activitykind",
                 native_enum=False,
                 length=32,
             ),
             nullable=False,
         ),
-        sa.Column("deposit_eligible", sa.Boolean(), nullable=False),
         sa.Column(
-            "restriction_type",
-            sa.Enum(
-                "None",
-                "CloseOnly",
-                "NoDeposits",
-                "Frozen",
-                name="restrictiontype",
-                native_enum=False,
-                length=32,
-            ),
+            "status",
+            sa.Enum("Pending", "Settled", name="activitystatus", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column("restriction_reason", sa.String(length=255), nullable=True),
-        sa.Column("restriction_since", sa.Date(), nullable=True),
-        sa.Column("closed_on", sa.Date(), nullable=True),
-        sa.Column("total_value", sa.Numeric(precision=15, scale=2), nullable=False),
-        sa.Column("day_change", sa.Numeric(precision=15, scale=2), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=15, scale=2), nullable=True),
+        sa.Column("symbol", sa.String(length=40, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("trade_date", sa.Date(), nullable=False),
+        sa.Column("settle_date", sa.Date(), nullable=True),
+        sa.Column("description", sa.String(length=500), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_activities_account_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "account_id", "source_key", name=op.f("uq_activities_account_id_source_key")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_ci",
+    )
+    op.create_index(
+        op.f("ix_activities_account_id_kind_trade_date_id"),
+        "activities",
+        ["account_id", "kind", "trade_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_activities_account_id_status_trade_date_id"),
+        "activities",
+        ["account_id", "status", "trade_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_activities_account_id_trade_date_id"),
+        "activities",
+        ["account_id", "trade_date", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "daily_balances",
+        sa.Column("account_id", sa.BigInteger(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("total", sa.Numeric(precision=15, scale=2), nullable=False),
         sa.Column("cash", sa.Numeric(precision=15, scale=2), nullable=True),
         sa.Column("margin", sa.Numeric(precision=15, scale=2), nullable=True),
         sa.Column("money_market", sa.Numeric(precision=15, scale=2), nullable=True),
         sa.Column("available_to_withdraw", sa.Numeric(precision=15, scale=2), nullable=True),
-        sa.Column("as_of", mysql.DATETIME(fsp=6), nullable=False),
-        sa.Column("data_version", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_accounts_client_id")),
-        sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint("number_digest", name=op.f("uq_accounts_number_digest")),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_daily_balances_account_id")
+        ),
+        sa.PrimaryKeyConstraint("account_id", "date"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_ci",
     )
-    op.create_index(op.f("ix_accounts_client_id"), "accounts", ["client_id"], unique=False)
     op.create_table(
         "deposit_allocations",
         sa.Column("deposit_id", sa.BigInteger(), nullable=False),
@@ -349,82 +422,6 @@ def upgrade() -> None:
         "deposit_events",
         ["is_socket_pending"],
         unique=False,
-    )
-    op.create_table(
-        "activities",
-        sa.Column("id", sa.BigInteger(), nullable=False),
-        sa.Column("account_id", sa.BigInteger(), nullable=False),
-        sa.Column("source_key", sa.BINARY(length=32), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "Trade",
-                "Deposit",
-                "Withdrawal",
-                "Dividend",
-                "Interest",
-                "Fee",
-                "Transfer",
-                "Other",
-                name="activitykind",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "status",
-            sa.Enum("Pending", "Settled", name="activitystatus", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("amount", sa.Numeric(precision=15, scale=2), nullable=True),
-        sa.Column("symbol", sa.String(length=40, collation="utf8mb4_bin"), nullable=True),
-        sa.Column("trade_date", sa.Date(), nullable=False),
-        sa.Column("settle_date", sa.Date(), nullable=True),
-        sa.Column("description", sa.String(length=500), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["account_id"], ["accounts.id"], name=op.f("fk_activities_account_id")
-        ),
-        sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint(
-            "account_id", "source_key", name=op.f("uq_activities_account_id_source_key")
-        ),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_unicode_ci",
-    )
-    op.create_index(
-        op.f("ix_activities_account_id_kind_trade_date_id"),
-        "activities",
-        ["account_id", "kind", "trade_date", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_activities_account_id_status_trade_date_id"),
-        "activities",
-        ["account_id", "status", "trade_date", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_activities_account_id_trade_date_id"),
-        "activities",
-        ["account_id", "trade_date", "id"],
-        unique=False,
-    )
-    op.create_table(
-        "daily_balances",
-        sa.Column("account_id", sa.BigInteger(), nullable=False),
-        sa.Column("date", sa.Date(), nullable=False),
-        sa.Column("total", sa.Numeric(precision=15, scale=2), nullable=False),
-        sa.Column("cash", sa.Numeric(precision=15, scale=2), nullable=True),
-        sa.Column("margin", sa.Numeric(precision=15, scale=2), nullable=True),
-        sa.Column("money_market", sa.Numeric(precision=15, scale=2), nullable=True),
-        sa.Column("available_to_withdraw", sa.Numeric(precision=15, scale=2), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["account_id"], ["accounts.id"], name=op.f("fk_daily_balances_account_id")
-        ),
-        sa.PrimaryKeyConstraint("account_id", "date"),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_unicode_ci",
     )
     op.create_table(
         "orders",

@@ -1,6 +1,6 @@
 """The client table."""
 
-from sqlalchemy import ForeignKey, String
+from sqlalchemy import BigInteger, String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from repbook.database import TABLE_OPTIONS, Base, PrimaryKey, create_key_type
@@ -13,7 +13,9 @@ class Client(Base):
     id: Mapped[PrimaryKey]
     # The back office's own identifier: `client_id` in import files.
     external_id: Mapped[str] = mapped_column(create_key_type(64), unique=True)
-    advisor_id: Mapped[int] = mapped_column(ForeignKey("advisors.id"), index=True)
+    # Not a foreign key: its check would lock the advisor's row for the rest of an import that adds
+    # a client. Advisors are never deleted.
+    advisor_id: Mapped[int] = mapped_column(BigInteger, index=True)
     full_name: Mapped[str] = mapped_column(String(200))
     phone: Mapped[str | None] = mapped_column(String(40))
     email: Mapped[str | None] = mapped_column(String(254))
