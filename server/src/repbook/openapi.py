@@ -68,6 +68,8 @@ def render_document() -> str:
         for operation in path_item.values():
             # flask-openapi3 declares 422 as an array; every error here is one ErrorBody.
             operation["responses"] |= {"422": ERROR_RESPONSE, "503": ERROR_RESPONSE}
+            if "requestBody" in operation:
+                operation["responses"]["413"] = ERROR_RESPONSE
     return json.dumps(document, indent=2, sort_keys=True) + "\n"
 
 

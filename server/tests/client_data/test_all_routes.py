@@ -1,21 +1,14 @@
 """Properties that every route for client data has."""
 
-from datetime import timedelta
-
 import pytest
 from sqlalchemy import select
 
 from repbook.audit.models import AuditEvent
-from repbook.clock import get_current_time, get_eastern_date
 from repbook.database import db
 from tests.support.factories import (
-    create_account,
-    create_activity,
+    add_account_rows,
     create_advisor,
-    create_client,
-    create_daily_balance,
-    create_order,
-    create_position,
+    create_populated_account,
 )
 
 ACCOUNT_PATHS = [
@@ -34,21 +27,6 @@ COLLECTION_PATHS = [
     "/alerts",
 ]
 ALL_PATHS = [*ACCOUNT_PATHS, *COLLECTION_PATHS, "/clients/{account.client_id}"]
-
-
-def create_populated_account(advisor, **columns):
-    account = create_account(create_client(advisor), margin="-500.00", **columns)
-    add_account_rows(account, age_days=0)
-    return account
-
-
-def add_account_rows(account, age_days):
-    moment = get_current_time() - timedelta(days=age_days)
-    row_date = get_eastern_date(moment)
-    create_position(account, symbol="VTI")
-    create_daily_balance(account, row_date, "1000.00")
-    create_activity(account, kind="Withdrawal", amount="-30000.00", trade_date=row_date)
-    create_order(account, status="Rejected", placed_at=moment)
 
 
 @pytest.mark.parametrize("path", ACCOUNT_PATHS)

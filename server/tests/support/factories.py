@@ -2,12 +2,13 @@
 
 import itertools
 import os
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 
 from repbook.accounts.models import ACCOUNT_NUMBER_PURPOSE, Account, DailyBalance, Position
 from repbook.activity.models import Activity, Order
 from repbook.advisors.models import Advisor
 from repbook.clients.models import Client
+from repbook.clock import get_current_time, get_eastern_date
 from repbook.context import get_cipher
 from repbook.database import db
 
@@ -83,3 +84,18 @@ def create_order(account, **columns):
         "placed_at": datetime(2026, 3, 2, 15, tzinfo=UTC),
     }
     return save_row(Order(account_id=account.id, **defaults | columns))
+
+
+def create_populated_account(advisor, **columns):
+    account = create_account(create_client(advisor), margin="-500.00", **columns)
+    add_account_rows(account, age_days=0)
+    return account
+
+
+def add_account_rows(account, age_days):
+    moment = get_current_time() - timedelta(days=age_days)
+    row_date = get_eastern_date(moment)
+    create_position(account, symbol="VTI")
+    create_daily_balance(account, row_date, "1000.00")
+    create_activity(account, kind="Withdrawal", amount="-30000.00", trade_date=row_date)
+    create_order(account, status="Rejected", placed_at=moment)

@@ -1,13 +1,15 @@
 """Request and response bodies of `/me`."""
 
 from datetime import time
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import Field
+from pydantic import Field, WithJsonSchema
 
 from repbook.schemas import ApiModel, Money, ResourceId
 
 SessionTimeout = Literal[5, 10, 15]
+# JSON Schema's `time` format requires a UTC offset.
+LocalTime = Annotated[time, WithJsonSchema({"type": "string"})]
 
 
 def normalize_user_id(user_id: str) -> str:
@@ -16,7 +18,7 @@ def normalize_user_id(user_id: str) -> str:
 
 class Policy(ApiModel):
     deposit_limit: Money
-    deposit_cutoff_time: time = Field(description="Eastern time.", examples=["16:00:00"])
+    deposit_cutoff_time: LocalTime = Field(description="Eastern time.", examples=["16:00:00"])
     endorsement: str
     prior_year_contribution_deadline: str = Field(description="MM-DD.", examples=["04-15"])
 

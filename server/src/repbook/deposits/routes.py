@@ -55,7 +55,7 @@ def parse_multipart_body() -> None:
 
 @blueprint.post(
     "/deposits",
-    responses={200: Deposit, 201: Deposit, 409: ErrorBody, 413: ErrorBody, 507: ErrorBody},
+    responses={200: Deposit, 201: Deposit, 409: ErrorBody, 507: ErrorBody},
 )
 def submit_deposit(header: DepositHeader, form: DepositForm) -> Response:
     """Submit a check. Repeating a request answers 200 with the same deposit."""
@@ -65,9 +65,7 @@ def submit_deposit(header: DepositHeader, form: DepositForm) -> Response:
     return create_json_response(deposit, HTTPStatus.OK if is_replay else HTTPStatus.CREATED)
 
 
-@blueprint.post(
-    "/deposits/image-analysis", responses={200: ImageAnalysis, 413: ErrorBody, 507: ErrorBody}
-)
+@blueprint.post("/deposits/image-analysis", responses={200: ImageAnalysis, 507: ErrorBody})
 def analyze_deposit_image(form: ImageAnalysisForm) -> Response:
     """Check one photo as submission would, and store nothing."""
     return create_json_response(analyze_side(form))
