@@ -59,6 +59,15 @@ def test_day_change_is_unknown_when_no_position_has_one(account, export_report, 
     assert account.day_change is None
 
 
+@pytest.mark.parametrize(("cash", "expected"), [("500.00", 0), ("20.00", None)])
+def test_day_change_without_positions_is_zero_only_when_all_is_cash(
+    account, import_text, cash, expected
+):
+    import_text("balances", f"account_number,date,total,cash\n00441122,2026-03-02,500.00,{cash}")
+
+    assert account.day_change == expected
+
+
 def test_listed_security_named_cash_is_a_position(account, import_text):
     import_text("positions", f"{HEADER},price\n00441122,CASH,750,75.00")
 

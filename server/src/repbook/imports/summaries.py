@@ -75,11 +75,16 @@ def _build_summary(source: SummarySource, cash_amounts: CashAmounts, run: Import
         source.account_id in run.summary_inputs.changed_account_ids
         or cash_amounts != source.stored_cash_amounts
     )
+    total_value = balance.total if balance else _compute_total(source, cash_amounts) or 0
+    is_all_cash = (
+        source.position_sums.market_value is None
+        and sum_known_amounts(*cash_amounts) == total_value
+    )
     summary: Record = {
         "id": source.account_id,
         "line_number": 0,
-        "total_value": balance.total if balance else _compute_total(source, cash_amounts) or 0,
-        "day_change": source.position_sums.day_change,
+        "total_value": total_value,
+        "day_change": 0 if is_all_cash else source.position_sums.day_change,
         "cash": cash_amounts.cash,
         "margin": balance.margin if balance else None,
         "money_market": cash_amounts.money_market,
