@@ -12,8 +12,10 @@ import {
 import { logins, signIn } from '../support/session';
 import { test } from '../support/test';
 
-function respondOnce(page, path, status, json) {
-  return page.route(`${API_URL}${path}`, (route) => route.fulfill({ status, json }), { times: 1 });
+function respondToPost(page, path, status, json) {
+  return page.route(`${API_URL}${path}`, (route, request) =>
+    request.method() === 'POST' ? route.fulfill({ status, json }) : route.fallback(),
+  );
 }
 
 async function captureWhenShown(page, text, name, options) {
@@ -74,7 +76,7 @@ test('Deposit check: capture problems', async ({ page }) => {
   await getButton(page, 'Back').click();
   await getButton(page, 'Photograph front').click();
 
-  await respondOnce(page, '/deposits/image-analysis', 422, {
+  await respondToPost(page, '/deposits/image-analysis', 422, {
     code: 'image_rejected',
     message: 'The front photo is blurry. Hold the phone steady and retake it.',
   });
@@ -86,7 +88,7 @@ test('Deposit check: capture problems', async ({ page }) => {
   await getButton(page, 'Rotate').click();
   await captureWhenShown(page, 'Checking the photo', 'crop-loading');
   await getButton(page, 'Retake').click();
-  await respondOnce(page, '/deposits/image-analysis', 200, {
+  await respondToPost(page, '/deposits/image-analysis', 200, {
     warnings: ['glare', 'micr_unread'],
     micr: null,
   });
@@ -123,7 +125,7 @@ test('Deposit check: submission problems', async ({ page }) => {
   await page.evaluate(() => window.device.network.setConnected(false));
   await captureWhenShown(page, 'while offline', 'review-offline');
   await page.evaluate(() => window.device.network.setConnected(true));
-  await respondOnce(page, '/deposits', 409, {
+  await respondToPost(page, '/deposits', 409, {
     code: 'duplicate_check',
     reference: 'DEP-7K4M-92QX',
   });
@@ -144,4 +146,22 @@ test('Deposit check: extreme names and hidden amounts', async ({ page }) => {
   await getButton(page, 'Done').click();
   await getButton(page, 'Review').click();
   await captureWhenShown(page, 'The most you can deposit', 'over-limit', { isContent: true });
+});
+
+test('Deposit check: accounts and camera unavailable', async ({ page }) => {
+  await page.route(`${API_URL}/clients`, (route) => route.fulfill({ status: 500, json: {} }));
+  await signIn(page);
+  await page.getByRole('tab', { name: 'Deposits' }).click();
+  await startDeposit(page, '1500');
+  await searchAccounts(page, '');
+  await page.getByRole('dialog').getByText('Couldn’t load this').waitFor();
+  await captureState(page, 'deposit-check-picker-error');
+  await page.route(`${API_URL}/clients`, () => {});
+  await page.getByRole('dialog').getByRole('button', { name: 'Try again' }).click();
+  await captureState(page, 'deposit-check-picker-loading');
+  await getButton(page, 'Done').click();
+
+  await page.evaluate(() => window.device.camera.queuedImageUris.push('data:,not-an-image'));
+  await getButton(page, 'Photograph front').click();
+  await captureWhenShown(page, 'The camera didn’t start', 'camera-error');
 });

@@ -6,6 +6,8 @@ const UPLOAD_WIDTH = 1920;
 export const CHECK_ASPECT_RATIO = 6 / 2.75;
 /** The guide frame's share of the viewfinder's width. */
 export const GUIDE_WIDTH_RATIO = 0.88;
+/** A photo at least this much wider than tall has the shape of a check. */
+const MIN_FILLED_ASPECT_RATIO = 2;
 /** The margin kept around the check, as a fraction of its width, in case a corner is inside it. */
 const PADDING_RATIO = 0.05;
 
@@ -54,23 +56,30 @@ export function measureCheck([topLeft, topRight, bottomRight, bottomLeft]: Corne
   };
 }
 
-function getGuideCorners({ width, height }: Size): Corners {
-  const halfWidth = (width * GUIDE_WIDTH_RATIO) / 2;
-  const halfHeight = halfWidth / CHECK_ASPECT_RATIO;
-  const [left, right] = [width / 2 - halfWidth, width / 2 + halfWidth];
-  const [top, bottom] = [height / 2 - halfHeight, height / 2 + halfHeight];
+function getCenteredCorners(photo: Size, { width, height }: Size): Corners {
+  const [left, top] = [(photo.width - width) / 2, (photo.height - height) / 2];
   return [
     { x: left, y: top },
-    { x: right, y: top },
-    { x: right, y: bottom },
-    { x: left, y: bottom },
+    { x: left + width, y: top },
+    { x: left + width, y: top + height },
+    { x: left, y: top + height },
   ];
 }
 
-/** Starts from the detected corners, or else the guide frame, turned so the check is horizontal. */
+function chooseInitialCorners(photo: Size, detectedCorners: Corners | null): Corners {
+  if (detectedCorners && !isUndersized(detectedCorners)) return detectedCorners;
+  // A check that fills the photo shows no edges, so detection finds printed lines or nothing.
+  if (photo.width / photo.height >= MIN_FILLED_ASPECT_RATIO)
+    return getCenteredCorners(photo, photo);
+  const guideWidth = photo.width * GUIDE_WIDTH_RATIO;
+  const guideSize = { width: guideWidth, height: guideWidth / CHECK_ASPECT_RATIO };
+  return detectedCorners ?? getCenteredCorners(photo, guideSize);
+}
+
+/** Starts from the best guess at the check's corners, turned so that the check is horizontal. */
 export function createCrop({ width, height }: Size, detectedCorners: Corners | null): CheckCrop {
   const size = { width, height };
-  const corners = mapCorners(detectedCorners ?? getGuideCorners(size), (corner) =>
+  const corners = mapCorners(chooseInitialCorners(size, detectedCorners), (corner) =>
     clampPoint(corner, size),
   );
   const crop = { ...size, rotationDegrees: 0, corners };
@@ -98,6 +107,10 @@ export function moveCorner(crop: CheckCrop, cornerIndex: number, offset: Point):
   return { ...crop, corners };
 }
 
+function isUndersized(corners: Corners): boolean {
+  return measureCheck(corners).width < MIN_CHECK_WIDTH;
+}
+
 function isSideways(corners: Corners): boolean {
   const { width, height } = measureCheck(corners);
   return height > width;
@@ -116,7 +129,7 @@ export type CropProblem = 'invalidCorners' | 'sideways' | 'undersized';
 export function findCropProblem({ corners }: CheckCrop): CropProblem | null {
   if (!isConvexAndClockwise(corners)) return 'invalidCorners';
   if (isSideways(corners)) return 'sideways';
-  return measureCheck(corners).width < MIN_CHECK_WIDTH ? 'undersized' : null;
+  return isUndersized(corners) ? 'undersized' : null;
 }
 
 /** The check with a margin, in whole pixels inside the rotated photo. */

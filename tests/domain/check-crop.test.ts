@@ -18,6 +18,15 @@ test('without detected corners the crop is the guide frame', () => {
   expect(createCrop(PHOTO_SIZE, null).corners).toEqual(buildCorners(180, 1395, 2820, 2605));
 });
 
+test.each([
+  ['nothing', null],
+  ['its printed border', buildCorners(30, 20, 1170, 520)],
+])('a check that fills the photo is kept whole when detection finds %s', (_name, corners) => {
+  expect(createCrop({ width: 1200, height: 550 }, corners).corners).toEqual(
+    buildCorners(0, 0, 1200, 550),
+  );
+});
+
 test('a vertical check is turned horizontal', () => {
   expect(createCrop(PHOTO_SIZE, buildCorners(1000, 500, 2200, 3200))).toEqual({
     width: 4000,

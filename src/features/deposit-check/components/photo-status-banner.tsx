@@ -25,7 +25,7 @@ const CROP_PROBLEM_STATUSES: Record<CropProblem, PhotoStatus> = {
   undersized: {
     tone: 'error',
     title: 'The check is too small',
-    message: 'Retake it closer, so that it fills the frame.',
+    message: 'Widen the crop, or retake it from closer up.',
   },
 };
 
