@@ -1,4 +1,4 @@
-import { formatDecimal } from './numbers';
+import { formatCount, formatDecimal } from './numbers';
 
 /** Writes a share class as quotes do: a custodian's "BRK/B" or "BRK-B" becomes "BRK.B". */
 export function normalizeSymbol(symbol: string): string {
@@ -15,4 +15,9 @@ export function formatHeldQuantity(quantity: string, symbol: string): string {
   const magnitude = formatDecimal(quantity.replace('-', ''));
   const noun = `${isTickerSymbol(symbol) ? 'share' : 'unit'}${magnitude === '1' ? '' : 's'}`;
   return `${magnitude} ${noun}${Number(quantity) < 0 ? ' short' : ''}`;
+}
+
+/** "Held by 41 clients" */
+export function formatHolderCount(clientCount: number): string {
+  return `Held by ${formatCount(clientCount, 'client')}`;
 }

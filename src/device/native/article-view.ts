@@ -1,5 +1,0 @@
-import type { ArticleView } from '../article-view';
-
-export function createNativeArticleView(): ArticleView {
-  return null;
-}
