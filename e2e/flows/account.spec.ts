@@ -110,6 +110,19 @@ test('a rejected order’s alert opens the account scrolled to its orders', asyn
   await expect(page.getByRole('tablist', { name: 'Chart range' })).not.toBeInViewport();
 });
 
+test('a margin debit’s alert opens the account scrolled to its balances', async ({ page }) => {
+  await signIn(page);
+  await openTab(page, 'Alerts');
+
+  await page
+    .getByRole('button', { name: /^(?!Dismiss).*Margin debit/ })
+    .first()
+    .click();
+
+  await expect(page.getByText('Margin balance')).toBeInViewport();
+  await expect(page.getByRole('tablist', { name: 'Chart range' })).not.toBeInViewport();
+});
+
 test('scrolling through all dates loads pages up to the last one', async ({ page }) => {
   const nextCursors = [];
   page.on('response', async (response) => {

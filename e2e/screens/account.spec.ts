@@ -52,6 +52,14 @@ test('chart, positions and balances', async ({ page }) => {
 
   await selectPinnedTab(page, 'Balances');
   await captureState(page, 'account-balances', { isContent: true });
+
+  await goBack(page);
+  await page.route('**/snapshot', (route) => route.fulfill({ status: 500, json: {} }));
+  // Past the queries' stale time, opening the account revalidates it.
+  await page.clock.setSystemTime(Date.now() + 60_000);
+  await pressButton(page, '•••• 0937');
+  await expect(page.getByRole('alert')).toContainText('Couldn’t refresh');
+  await captureState(page, 'account-stale');
 });
 
 test('activity and orders', async ({ page }) => {

@@ -12,7 +12,7 @@ export function AccountSkeleton(): ReactElement {
         <SkeletonBlock width="55%" height={12} />
         <SkeletonBlock width="70%" height={32} />
         <SkeletonBlock width="60%" height={24} />
-        <SkeletonBlock width="100%" height={152} />
+        <SkeletonBlock width="100%" height={132} />
         <SkeletonBlock width="100%" height={42} />
       </Card>
       <SkeletonBlock width="100%" height={42} />

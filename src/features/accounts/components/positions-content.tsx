@@ -15,7 +15,7 @@ export function buildPositionsContent({
       rows: [],
       footer: (
         <EmptyState
-          icon="chart-donut"
+          icon="briefcase-outline"
           title="No positions in this account."
           message="Any cash is under Balances."
         />
