@@ -2,12 +2,12 @@
 
 from bisect import bisect_left
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
 
-from sqlalchemy import func, select
+from sqlalchemy import CHAR, JSON, cast, func, select
 
 from repbook.accounts.models import DailyBalance
 from repbook.accounts.ranges import HistoryRange, compute_start_dates
@@ -23,28 +23,23 @@ class CloseSeries:
 
     dates: list[date] = field(default_factory=list)
     values: list[Decimal] = field(default_factory=list)
+    points: list[BalancePoint] = field(default_factory=list)
 
     def slice_from(self, start_date: date) -> "CloseSeries":
-        start_index = bisect_left(self.dates, start_date)
-        return CloseSeries(self.dates[start_index:], self.values[start_index:])
+        index = bisect_left(self.dates, start_date)
+        return CloseSeries(self.dates[index:], self.values[index:], self.points[index:])
 
 
 @dataclass
 class AccountHistory:
-    account_id: int
     closes: CloseSeries
     flows: list[SettledActivity]
     start_dates: dict[HistoryRange, date]
 
     def list_points(self, *ranges: HistoryRange) -> list[BalancePoint]:
         """Return the points that cover all of `ranges`, oldest first."""
-        account_id = str(self.account_id)
         start_date = min(self.start_dates[history_range] for history_range in ranges)
-        closes = self.closes.slice_from(start_date)
-        return [
-            {"accountId": account_id, "date": close_date, "value": value}
-            for close_date, value in zip(closes.dates, closes.values, strict=True)
-        ]
+        return self.closes.slice_from(start_date).points
 
     def summarize_range(self, history_range: HistoryRange) -> RangeSummary:
         start_date = self.start_dates[history_range]
@@ -63,9 +58,7 @@ def load_histories(account_ids: Sequence[int], today: date) -> dict[int, Account
     closes = _load_closes(account_ids, first_date, today)
     flows = _load_flows(account_ids, first_date, today)
     return {
-        account_id: AccountHistory(
-            account_id, closes[account_id], flows[account_id], start_dates[account_id]
-        )
+        account_id: AccountHistory(closes[account_id], flows[account_id], start_dates[account_id])
         for account_id in account_ids
     }
 
@@ -85,19 +78,33 @@ def _load_last_close_dates(account_ids: Sequence[int], year: int) -> dict[int, d
 def _load_closes(
     account_ids: Sequence[int], first_date: date, last_date: date
 ) -> defaultdict[int, CloseSeries]:
+    """Fetch one row per account: the driver takes far longer over a row than over a JSON pair."""
+    # Without the cast a total would be a JSON number, which is parsed as a float.
+    totals = func.json_objectagg(DailyBalance.date, cast(DailyBalance.total, CHAR), type_=JSON)
     statement = (
-        select(DailyBalance.account_id, DailyBalance.date, DailyBalance.total)
+        select(DailyBalance.account_id, totals)
         .where(
             DailyBalance.account_id.in_(account_ids),
             DailyBalance.date.between(first_date, last_date),
         )
-        .order_by(DailyBalance.account_id, DailyBalance.date)
+        .group_by(DailyBalance.account_id)
     )
     closes: defaultdict[int, CloseSeries] = defaultdict(CloseSeries)
-    for account_id, close_date, total in fetch_tuples(statement):
-        closes[account_id].dates.append(close_date)
-        closes[account_id].values.append(total)
+    for account_id, totals_by_date in fetch_tuples(statement):
+        closes[account_id] = _build_series(str(account_id), totals_by_date)
     return closes
+
+
+def _build_series(account_id: str, totals_by_date: Mapping[str, str]) -> CloseSeries:
+    closes = sorted(totals_by_date.items())
+    return CloseSeries(
+        dates=[date.fromisoformat(iso_date) for iso_date, _ in closes],
+        values=[Decimal(total) for _, total in closes],
+        points=[
+            {"accountId": account_id, "date": iso_date, "value": total}
+            for iso_date, total in closes
+        ],
+    )
 
 
 def _load_flows(

@@ -1,6 +1,7 @@
 """Request and response bodies of the account routes."""
 
 import datetime as dt
+from typing import Annotated
 
 from pydantic import BaseModel, Field
 from typing_extensions import TypedDict
@@ -43,11 +44,11 @@ class Balance(ApiModel):
     as_of: dt.datetime
 
 
-# Not a model, because a snapshot page has over 10,000 points.
+# Text that is already formatted, and not a model, because a snapshot page has over 10,000 points.
 class BalancePoint(TypedDict):
     accountId: ResourceId
-    date: dt.date
-    value: Money
+    date: Annotated[str, Field(json_schema_extra={"format": "date"})]
+    value: Annotated[str, Field(examples=["1234.56"])]
 
 
 class RangeSummary(ApiModel):
