@@ -6,6 +6,7 @@ from repbook.alerts import rules
 from repbook.alerts.schemas import Alert, AlertList
 from repbook.alerts.settings import AlertSettings
 from repbook.audit.service import commit_audit_event
+from repbook.scope import get_scope_version
 
 # Most urgent first.
 RULES = (
@@ -18,9 +19,20 @@ RULES = (
 )
 
 
+def get_alerts_version(advisor_id: int, today: date, settings: AlertSettings) -> object:
+    """Return a value that changes whenever the alerts do, without reading any account."""
+    context = _create_context(advisor_id, today, settings)
+    return [
+        get_scope_version(advisor_id),
+        context.first_date,
+        settings.model_dump(include=set(AlertSettings.model_fields)),
+        # The only rule that reads more than imported data.
+        sorted(alert.id for alert in rules.find_rejected_deposits(context)),
+    ]
+
+
 def list_alerts(advisor_id: int, today: date, settings: AlertSettings) -> AlertList:
-    first_date = today - timedelta(days=settings.alert_lookback_days)
-    context = rules.RuleContext(advisor_id, first_date, settings)
+    context = _create_context(advisor_id, today, settings)
     alerts: list[Alert] = []
     for find_alerts in RULES:
         alerts += sorted(
@@ -30,3 +42,8 @@ def list_alerts(advisor_id: int, today: date, settings: AlertSettings) -> AlertL
         )
     commit_audit_event("alerts.list", advisor_id)
     return AlertList(items=alerts)
+
+
+def _create_context(advisor_id: int, today: date, settings: AlertSettings) -> rules.RuleContext:
+    first_date = today - timedelta(days=settings.alert_lookback_days)
+    return rules.RuleContext(advisor_id, first_date, settings)
