@@ -1,5 +1,6 @@
 """Finding which of an advisor's clients hold a symbol."""
 
+import re
 from decimal import Decimal
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, case, func, literal, select
@@ -20,7 +21,7 @@ def list_holdings(advisor_id: int, symbol: str) -> HoldingList:
             _sum_if_complete(Position.market_value).label("market_value"),
         )
         .join_from(Account, Position)
-        .where(_normalize_symbol(Position.symbol) == _normalize_symbol(literal(symbol)))
+        .where(_has_symbol(symbol))
         .group_by(Account.client_id)
     )
     sums = scope_accounts(sums_statement, advisor_id).subquery()
@@ -58,6 +59,14 @@ def list_held_symbols(advisor_id: int) -> HeldSymbolList:
     symbols = fetch_records(statement)
     commit_audit_event("held_symbols.list", advisor_id)
     return HeldSymbolList(items=symbols)
+
+
+def _has_symbol(symbol: str) -> ColumnElement[bool]:
+    """Compare the prefix first, which rules out most rows without normalizing them."""
+    prefix = re.split("[./-]", symbol)[0]
+    return Position.symbol.startswith(prefix, autoescape=True) & (
+        _normalize_symbol(Position.symbol) == _normalize_symbol(literal(symbol))
+    )
 
 
 def _normalize_symbol(symbol: SQLColumnExpression[str]) -> ColumnElement[str]:

@@ -12,10 +12,10 @@ from sqlalchemy import select
 from repbook.accounts.models import ACCOUNT_NUMBER_PURPOSE, Account
 from repbook.clock import get_current_time, get_eastern_date
 from repbook.context import get_cipher
-from repbook.database import db
 from repbook.imports.report import ErrorLog, FileReport, InputError
 from repbook.imports.staging import StagingTable, split_batches
 from repbook.imports.table_reader import CellError, Record, SkipRow, TableReader
+from repbook.records import fetch_tuples
 
 ROW_BATCH_SIZE = 1_000
 LOST_ZEROS_MESSAGE = "has lost its leading zeros; export the column as text"
@@ -49,8 +49,7 @@ class AccountIndex:
         self.load_accounts()
 
     def load_accounts(self) -> None:
-        rows = db.session.execute(select(Account.number_digest, Account.id))
-        self._ids_by_digest = {row.number_digest: row.id for row in rows}
+        self._ids_by_digest = dict(fetch_tuples(select(Account.number_digest, Account.id)))
 
     def get_ids(self) -> set[int]:
         return set(self._ids_by_digest.values())

@@ -7,11 +7,11 @@ from sqlalchemy import select
 from repbook.accounts.models import ACCOUNT_NUMBER_PURPOSE, Account, RestrictionType
 from repbook.clients.models import Client
 from repbook.context import get_cipher
-from repbook.database import db
 from repbook.imports.run import ImportRun, compute_number_digest
 from repbook.imports.staging import StagingTable
 from repbook.imports.table_reader import CellError, Record, SkipRow, TableReader
 from repbook.imports.versions import find_advisor_ids
+from repbook.records import fetch_tuples
 
 INSERT_ONLY_NAMES = ("encrypted_number", "number_last4", "as_of")
 VALUE_NAMES = (
@@ -27,8 +27,7 @@ VALUE_NAMES = (
 
 
 def load_accounts(run: ImportRun, reader: TableReader) -> None:
-    clients = db.session.execute(select(Client.external_id, Client.id))
-    client_ids = {client.external_id: client.id for client in clients}
+    client_ids = dict(fetch_tuples(select(Client.external_id, Client.id)))
 
     # Encryption is randomized, so without the cache a repeated row would differ from its first.
     @cache
