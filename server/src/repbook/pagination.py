@@ -6,12 +6,13 @@ from datetime import UTC, date, datetime
 from http import HTTPStatus
 from typing import Annotated, Any, NamedTuple, TypeVar
 
-from pydantic import AwareDatetime, BaseModel, Field, TypeAdapter
+from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression
 
 from repbook.errors import ApiError
 from repbook.records import Record, fetch_records
+from repbook.schemas import QueryModel
 
 SortKey = TypeVar("SortKey")
 
@@ -21,7 +22,7 @@ Timestamp = Annotated[
 ]
 
 
-class PageQuery(BaseModel):
+class PageQuery(QueryModel):
     cursor: str | None = Field(default=None, description="`nextCursor` of the previous page.")
     limit: int = Field(default=50, ge=1, le=200)
 

@@ -1,7 +1,8 @@
-"""The base class and field types of every request and response body."""
+"""The base classes and field types of every request and response."""
 
 from decimal import Decimal
-from typing import Annotated
+from functools import cache
+from typing import Annotated, Any
 
 from pydantic import BaseModel, ConfigDict, Field, PlainSerializer, WithJsonSchema
 from pydantic.alias_generators import to_camel
@@ -16,6 +17,16 @@ class ApiModel(BaseModel):
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )
+
+
+class QueryModel(BaseModel):
+    """The parameters of a query string."""
+
+    @classmethod
+    @cache
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:  # type: ignore[override]  # noqa: ANN401
+        """Cached, because flask-openapi3 calls this on every request."""
+        return super().model_json_schema(*args, **kwargs)
 
 
 def format_decimal(value: Decimal) -> str:

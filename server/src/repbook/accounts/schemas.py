@@ -7,14 +7,14 @@ from pydantic import BaseModel, Field
 from typing_extensions import TypedDict
 
 from repbook.accounts.ranges import HistoryRange
-from repbook.schemas import ApiModel, Money, Percent, Quantity, ResourceId
+from repbook.schemas import ApiModel, Money, Percent, Quantity, QueryModel, ResourceId
 
 
 class AccountPath(BaseModel):
     account_id: int
 
 
-class HistoryQuery(BaseModel):
+class HistoryQuery(QueryModel):
     range: HistoryRange = HistoryRange.ONE_YEAR
 
 

@@ -2,12 +2,12 @@
 
 from typing import Annotated
 
-from pydantic import BaseModel, Field, StringConstraints
+from pydantic import Field, StringConstraints
 
-from repbook.schemas import ApiModel, Money, Quantity, ResourceId
+from repbook.schemas import ApiModel, Money, Quantity, QueryModel, ResourceId
 
 
-class HoldingQuery(BaseModel):
+class HoldingQuery(QueryModel):
     symbol: Annotated[
         str, StringConstraints(strip_whitespace=True, to_upper=True, min_length=1, max_length=40)
     ]

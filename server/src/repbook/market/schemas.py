@@ -3,9 +3,9 @@
 from datetime import datetime
 from typing import Annotated
 
-from pydantic import BaseModel, Field, StringConstraints, field_validator
+from pydantic import Field, StringConstraints, field_validator
 
-from repbook.schemas import ApiModel
+from repbook.schemas import ApiModel, QueryModel
 
 MAX_SYMBOL_COUNT = 50
 MAX_SYMBOL_LENGTH = 40
@@ -27,7 +27,7 @@ def split_symbols(text: str) -> list[str]:
     return list(dict.fromkeys(symbol for symbol in symbols if symbol))
 
 
-class QuoteQuery(BaseModel):
+class QuoteQuery(QueryModel):
     symbols: str = Field(description=f"Up to {MAX_SYMBOL_COUNT} symbols, separated by commas.")
 
     @field_validator("symbols")
@@ -41,7 +41,7 @@ class QuoteQuery(BaseModel):
         return text
 
 
-class NewsQuery(BaseModel):
+class NewsQuery(QueryModel):
     symbol: Symbol | None = Field(default=None, description="Omit for general market news.")
 
 
