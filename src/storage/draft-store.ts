@@ -3,6 +3,8 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import type { Dependencies } from '@/device/dependencies';
 import type { DepositDraft } from '@/domain/deposit-draft';
 
+import { createTaskQueue } from './task-queue';
+
 /** One advisor's drafts and check images, encrypted. docs/check-deposit.md gives the format. */
 export interface DraftStore {
   /** Newest first. Skips a draft that cannot be read, and leaves it in storage. */
@@ -24,17 +26,13 @@ export interface DraftStore {
 type DraftIndex = Record<string, number>;
 
 // Shared by every store, because they share the phone's storage.
-let lastOperation: Promise<unknown> = Promise.resolve();
+const enqueueTask = createTaskQueue();
 
 /** Makes `operation` wait for all earlier ones, so that none sees or overwrites a partial write. */
 function serializeOperation<Arguments extends unknown[], Result>(
   operation: (...parameters: Arguments) => Promise<Result>,
 ): (...parameters: Arguments) => Promise<Result> {
-  return (...parameters) => {
-    const result = lastOperation.then(() => operation(...parameters));
-    lastOperation = result.catch(() => undefined);
-    return result;
-  };
+  return (...parameters) => enqueueTask(() => operation(...parameters));
 }
 
 export function createDraftStore(dependencies: Dependencies, advisorId: string): DraftStore {

@@ -9,6 +9,7 @@ import {
   type CacheDatabase,
 } from './cache-database';
 import { createResourceStore, type ResourceStore } from './resource-store';
+import { createTaskQueue } from './task-queue';
 
 /** The encrypted copy of client data. The session opens, closes and deletes it. */
 export interface OfflineCache {
@@ -30,14 +31,8 @@ const CLOSED_STORE = createResourceStore(async () => null);
 export function createOfflineCache(sqlite: Sqlite): OfflineCache {
   let database: CacheDatabase | null = null;
   let currentStore = CLOSED_STORE;
-  let lastTask: Promise<unknown> = Promise.resolve();
-
-  /** Runs tasks one at a time, in order, so that none finds the database half opened or closed. */
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(task, task);
-    lastTask = result;
-    return result;
-  }
+  // No task finds the database half opened or half closed.
+  const enqueueTask = createTaskQueue();
 
   async function closeDatabase(): Promise<void> {
     // Locking and signing out must succeed whatever state the file is in.

@@ -1,6 +1,6 @@
 import type { SqlValue } from '@/device/sqlite';
 
-export const CACHE_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const CACHE_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
 export interface CachedResource<Body = unknown> {
   path: string;

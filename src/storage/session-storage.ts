@@ -1,6 +1,8 @@
 import type { Schemas } from '@/api/types';
 import type { Dependencies } from '@/device/dependencies';
 
+import { createTaskQueue } from './task-queue';
+
 const DEVICE_ID_KEY = 'device-id.v1';
 const SESSION_KEY = 'session.v1';
 const ADVISOR_IDS_KEY = 'advisor-ids.v1';
@@ -45,14 +47,8 @@ function parseItem<Value>(json: string | null): Value | null {
 
 export function createSessionStorage(dependencies: Dependencies): SessionStorage {
   const { biometrics, cryptography, keyValueStore, secureStore } = dependencies;
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  /** Serializes operations, so that a slow save cannot restore a deleted session. */
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
+  // Otherwise a slow save could restore a deleted session.
+  const enqueueTask = createTaskQueue();
 
   async function loadAdvisorIds(): Promise<string[]> {
     return parseItem<string[]>(await secureStore.getItem(ADVISOR_IDS_KEY)) ?? [];
@@ -83,11 +79,10 @@ export function createSessionStorage(dependencies: Dependencies): SessionStorage
       await secureStore.setItem(ADVISOR_IDS_KEY, JSON.stringify([...advisorIds, advisorId]));
       return true;
     },
-    loadSession: async () =>
-      parseItem(await enqueueOperation(() => secureStore.getItem(SESSION_KEY))),
+    loadSession: async () => parseItem(await enqueueTask(() => secureStore.getItem(SESSION_KEY))),
     saveSession: (session) =>
-      enqueueOperation(() => secureStore.setItem(SESSION_KEY, JSON.stringify(session))),
-    deleteSession: () => enqueueOperation(() => secureStore.removeItem(SESSION_KEY)),
+      enqueueTask(() => secureStore.setItem(SESSION_KEY, JSON.stringify(session))),
+    deleteSession: () => enqueueTask(() => secureStore.removeItem(SESSION_KEY)),
     loadBiometricSecrets: async (advisorId) =>
       parseItem(await biometrics.getItem(getBiometricKey(advisorId))),
     saveBiometricSecrets: (advisorId, secrets) =>
