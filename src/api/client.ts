@@ -5,7 +5,7 @@ import type { Dependencies } from '@/device/dependencies';
 import { toApiError } from './errors';
 import { addSessionInterceptors, type SessionOptions } from './session-interceptors';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 interface ApiClientOptions extends SessionOptions {
   onReachabilityChange: (isServerReachable: boolean) => void;

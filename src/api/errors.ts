@@ -19,13 +19,27 @@ export class ApiError extends Error {
   }
 }
 
+/** A request for binary data receives its error body as bytes too. */
+function parseErrorBody(data: unknown): Schemas['ErrorBody'] | undefined {
+  try {
+    const body: unknown =
+      data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data;
+    return body as Schemas['ErrorBody'] | undefined;
+  } catch {
+    return undefined;
+  }
+}
+
 export function toApiError(error: unknown): unknown {
-  if (!isAxiosError<Schemas['ErrorBody'] | undefined>(error)) return error;
+  if (!isAxiosError(error)) return error;
   const { response, message } = error;
   if (!response) return new ApiError(null, { code: 'unreachable', message });
+  const body = parseErrorBody(response.data);
   // A proxy in front of the server answers with a body of its own.
-  const body = response.data?.code ? response.data : { code: 'unexpected_response', message };
-  return new ApiError(response.status, body);
+  return new ApiError(
+    response.status,
+    body?.code ? body : { code: 'unexpected_response', message },
+  );
 }
 
 export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiError {

@@ -42,6 +42,15 @@ test('a request carries the access token and a 15-second timeout', async () => {
   expect(response.config.timeout).toBe(15_000);
 });
 
+test('a failed request for binary data has the server’s error code', async () => {
+  const application = await createSignedInApplication();
+  api.fail('GET /deposits/{deposit_id}/images/{side}', { status: 404, code: 'not_found' });
+
+  const request = application.api.get('/deposits/71/images/front', { responseType: 'arraybuffer' });
+
+  await expect(request).rejects.toMatchObject({ body: { code: 'not_found' } });
+});
+
 test('a 304 reaches a caller that accepts it, also after a refresh', async () => {
   const application = await createSignedInApplication();
   const { etag } = (await application.api.get('/me')).headers;
