@@ -7,6 +7,7 @@ import { sizes, spacing } from '@/theme/metrics';
 
 import { Banner } from './banner';
 import { EmptyState } from './empty-state';
+import { ScreenScrollView } from './screen-scroll-view';
 
 type FailedQuery = Pick<DataQuery<unknown>, 'error' | 'refetch'>;
 
@@ -71,8 +72,12 @@ export function QueryContent<Data>({
   children,
 }: QueryContentProps<Data>): ReactElement {
   if (query.data === undefined) {
-    if (query.error) return <QueryErrorState query={query} />;
-    return <View style={styles.skeleton}>{skeleton}</View>;
+    if (!query.error) return <View style={styles.skeleton}>{skeleton}</View>;
+    return (
+      <ScreenScrollView>
+        <QueryErrorState query={query} />
+      </ScreenScrollView>
+    );
   }
   return (
     <>

@@ -9,6 +9,7 @@ import { sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/themes';
 
 import { Banner } from './banner';
+import { BottomInsetContext } from './bottom-inset-context';
 import { HeaderButton } from './buttons';
 import { Text } from './text';
 
@@ -40,10 +41,12 @@ export function ScreenLayout({
 }: ScreenLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const bodyInset = footer ? 0 : bottomInset;
   const frameStyle = {
     backgroundColor: useColors().background,
     paddingTop: insets.top + spacing.xs,
-    paddingBottom: isTab ? 0 : insets.bottom,
+    paddingBottom: footer ? bottomInset : 0,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -81,7 +84,9 @@ export function ScreenLayout({
           </Text>
           {isOffline && <Banner tone="neutral" icon="cloud-off-outline" message={offlineMessage} />}
         </View>
-        <View style={styles.fill}>{children}</View>
+        <View style={[styles.fill, { paddingBottom: bodyInset }]}>
+          <BottomInsetContext value={bodyInset}>{children}</BottomInsetContext>
+        </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
@@ -110,5 +115,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minWidth: sizes.touchTarget,
   },
-  footer: { gap: spacing.xs, paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm },
 });

@@ -1,15 +1,18 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type Ref } from 'react';
+import { use, useState, type ReactElement, type Ref } from 'react';
 import {
   RefreshControl,
   ScrollView,
   StyleSheet,
   type RefreshControlProps,
   type ScrollViewProps,
+  type ViewStyle,
 } from 'react-native';
 
 import { sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/themes';
+
+import { BottomInsetContext } from './bottom-inset-context';
 
 interface ScrollOptions {
   /** Enables pull-to-refresh; the spinner shows until the promise settles. */
@@ -38,6 +41,16 @@ export function useRefreshControl(
   );
 }
 
+/** Extends a scroll view beneath the home indicator, and lets its content scroll clear of it. */
+function useBottomStyles(hasFloatingButton = false): { frame: ViewStyle; content: ViewStyle } {
+  const bottomInset = use(BottomInsetContext);
+  const endPadding = hasFloatingButton ? sizes.button + 2 * spacing.lg : spacing.xl;
+  return {
+    frame: { marginBottom: -bottomInset },
+    content: { paddingBottom: bottomInset + endPadding },
+  };
+}
+
 /** The scrolling body of a screen, with a gap between its children. */
 export function ScreenScrollView({
   onRefresh,
@@ -45,14 +58,17 @@ export function ScreenScrollView({
   contentContainerStyle,
   ...props
 }: ScrollOptions & ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+  const bottomStyles = useBottomStyles(hasFloatingButton);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
+      style={bottomStyles.frame}
       contentContainerStyle={[
-        hasFloatingButton ? styles.floatingButtonPadding : styles.padding,
+        styles.content,
         styles.stack,
         contentContainerStyle,
+        bottomStyles.content,
       ]}
       {...props}
     />
@@ -66,8 +82,10 @@ type ScreenListProps<Item> = ScrollOptions &
 export function ScreenList<Item>({
   onRefresh,
   hasFloatingButton,
+  contentContainerStyle,
   ...props
 }: ScreenListProps<Item>): ReactElement {
+  const bottomStyles = useBottomStyles(hasFloatingButton);
   return (
     <FlashList
       keyboardDismissMode="on-drag"
@@ -75,7 +93,8 @@ export function ScreenList<Item>({
       // The default follows a visible row when the list is filtered or sorted.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={useRefreshControl(onRefresh)}
-      contentContainerStyle={hasFloatingButton ? styles.floatingButtonPadding : styles.padding}
+      style={bottomStyles.frame}
+      contentContainerStyle={[styles.content, contentContainerStyle, bottomStyles.content]}
       {...props}
     />
   );
@@ -83,9 +102,5 @@ export function ScreenList<Item>({
 
 const styles = StyleSheet.create({
   stack: { flexGrow: 1, gap: spacing.md },
-  padding: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.xl },
-  floatingButtonPadding: {
-    paddingHorizontal: sizes.gutter,
-    paddingBottom: sizes.button + 2 * spacing.lg,
-  },
+  content: { paddingHorizontal: sizes.gutter },
 });

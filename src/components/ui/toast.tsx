@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { radii, sizes } from '@/theme/metrics';
 
 import { useAnnouncement, type Action } from './banner';
+import { BottomInsetContext } from './bottom-inset-context';
 
 interface ToastProps {
   message: string;
@@ -21,7 +22,8 @@ export function Toast({ message, action, onDismiss }: ToastProps): ReactElement 
       elevation={0}
       action={action}
       onDismiss={onDismiss}
-      wrapperStyle={styles.wrapper}
+      // Snackbar would add the safe area even above a footer or the tab bar.
+      wrapperStyle={{ paddingBottom: use(BottomInsetContext) }}
       style={styles.toast}
     >
       {message}
@@ -30,7 +32,5 @@ export function Toast({ message, action, onDismiss }: ToastProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  // ScreenLayout has already applied the safe area that Snackbar would add.
-  wrapper: { paddingBottom: 0 },
   toast: { margin: sizes.gutter, borderRadius: radii.control },
 });

@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import { use, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { BrandMark } from '@/components/brand-mark';
 import { ActionButton } from '@/components/ui/buttons';
@@ -11,7 +10,6 @@ import { useIsAppActive } from '@/device/use-is-app-active';
 import { BIOMETRIC_METHODS } from '@/domain/biometrics';
 import { unlockSession } from '@/store/biometric-unlock';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { spacing } from '@/theme/metrics';
 
 import { AuthErrorBanner } from './components/auth-error-banner';
 import { CenteredPrompt } from './components/centered-prompt';
@@ -46,7 +44,7 @@ export function UnlockScreen(): ReactElement {
   }, [isOpening]);
 
   const footer = method && (
-    <View style={styles.footer}>
+    <>
       <AuthErrorBanner error={error} method={method} />
       <ActionButton
         label={`Unlock with ${BIOMETRIC_METHODS[method].name}`}
@@ -59,7 +57,7 @@ export function UnlockScreen(): ReactElement {
         mode="text"
         onPress={() => router.navigate('/sign-in')}
       />
-    </View>
+    </>
   );
 
   return (
@@ -80,7 +78,3 @@ export function UnlockScreen(): ReactElement {
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: spacing.sm },
-});

@@ -45,7 +45,7 @@ export function BiometricOffer({
   const { method, failure } = status;
   const { name, icon } = BIOMETRIC_METHODS[method];
   const footer = (
-    <View style={styles.footer}>
+    <>
       {failure ? (
         <>
           <Banner tone="warning" message={describeBiometricFailure(failure, method)} />
@@ -63,7 +63,7 @@ export function BiometricOffer({
         </>
       )}
       <ActionButton label="Not now" mode="text" disabled={isPending} onPress={onDecline} />
-    </View>
+    </>
   );
 
   return (
@@ -89,7 +89,6 @@ export function BiometricOffer({
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.sm },
   benefits: { gap: spacing.md },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   benefitText: { flex: 1 },
