@@ -1,5 +1,5 @@
 import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 
 import { hasErrorCode } from '@/api/errors';
 
@@ -24,6 +24,22 @@ function createQueryClient(): QueryClient {
   });
 }
 
+/** Also removes each query that a late mutation adds, which its gc timer would retain for minutes. */
+function useClearOnUnmount(queryClient: QueryClient): void {
+  const unsubscribeRef = useRef<() => void>(undefined);
+  useEffect(() => {
+    // Fast Refresh runs the effect again after its cleanup.
+    unsubscribeRef.current?.();
+    return () => {
+      const queryCache = queryClient.getQueryCache();
+      queryClient.clear();
+      unsubscribeRef.current = queryCache.subscribe(({ type, query }) => {
+        if (type === 'added') queryCache.remove(query);
+      });
+    };
+  }, [queryClient]);
+}
+
 function SyncProvider({ children }: { children: ReactNode }): ReactElement {
   useCacheExpiry();
   return <SyncStatusContext value={useBackgroundSync()}>{children}</SyncStatusContext>;
@@ -32,7 +48,7 @@ function SyncProvider({ children }: { children: ReactNode }): ReactElement {
 /** Holds and syncs server data while a session is active. Unmounting clears it from memory. */
 export function QueryProvider({ children }: { children: ReactNode }): ReactElement {
   const [queryClient] = useState(createQueryClient);
-  useEffect(() => () => queryClient.clear(), [queryClient]);
+  useClearOnUnmount(queryClient);
   return (
     <QueryClientProvider client={queryClient}>
       <SyncProvider>{children}</SyncProvider>
