@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { maskFigures } from '@/domain/activity';
 import { formatCents, type Cents } from '@/domain/money';
 import { formatPercent, UNKNOWN_VALUE } from '@/domain/numbers';
 import { useAppSelector } from '@/store/hooks';
@@ -26,6 +27,12 @@ export function useAreAmountsMasked(): boolean {
 export function useAmountMask(): (text: string) => string {
   const areAmountsMasked = useAreAmountsMasked();
   return (text) => (areAmountsMasked ? MASK : text);
+}
+
+/** Returns the function that masks the figures in free text while amounts are hidden. */
+export function useFreeTextMask(): (text: string) => string {
+  const maskAmount = useAmountMask();
+  return (text) => maskFigures(text, maskAmount);
 }
 
 export function getChangeColor(change: number | null): ColorRole {

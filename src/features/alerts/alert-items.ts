@@ -17,8 +17,10 @@ export interface AlertItem {
   tone: Tone;
   title: string;
   clientName: string;
-  /** Shown in one line. A null detail is left out. */
-  details: (string | null)[];
+  /** The back office's free text, which can contain amounts. */
+  reason?: string | null;
+  /** Shown in one line, after `reason`. */
+  details: string[];
   figure?: { amount: Cents | null; caption?: string };
   href: Href;
 }
@@ -62,7 +64,8 @@ function describeAlert(alert: Schemas['Alert']): Omit<AlertItem, 'id' | 'clientN
         icon: 'alert-outline',
         tone: 'error',
         title: 'Check rejected',
-        details: [alert.detail, date],
+        reason: alert.detail,
+        details: [date],
         href: { pathname: '/deposits/[depositId]', params: { depositId: alert.depositId } },
       };
     case 'NewRestriction':

@@ -42,6 +42,16 @@ test('the tab counts the server’s alerts and drafts from an earlier day', asyn
   expect(await screen.findByRole('tab', { name: 'Alerts, 2' })).toBeOnTheScreen();
 });
 
+test('hiding amounts masks the amount in a reject reason', async () => {
+  await launchWithAlerts([
+    buildAlert({ kind: 'RejectedDeposit', depositId: '71', detail: 'Written for $1,250.00' }),
+  ]);
+
+  await pressButton('Hide amounts');
+
+  expect(await screen.findByText(/^Written for ••••• · Mar 2/)).toBeOnTheScreen();
+});
+
 test('a deposit rejected while the app is open raises its alert at once', async () => {
   await launchWithAlerts([]);
   await screen.findByText('Nothing needs attention');

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { AmountText } from '@/components/ui/amount-text';
+import { AmountText, useFreeTextMask } from '@/components/ui/amount-text';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
@@ -28,7 +28,9 @@ export function AlertRow({ item, onDismiss }: AlertRowProps): ReactElement {
   const isNarrow = useIsNarrowWindow();
   const { primary, surface } = useColors();
   const { gesture, rowStyle, backdropStyle, isAtRest } = useDismissGesture(onDismiss);
-  const { figure } = item;
+  const maskFreeText = useFreeTextMask();
+  const { figure, reason } = item;
+  const details = reason ? [maskFreeText(reason), ...item.details] : item.details;
 
   function openAlert(): void {
     // A mouse drag ends in a click, because the row moves with the pointer.
@@ -67,9 +69,7 @@ export function AlertRow({ item, onDismiss }: AlertRowProps): ReactElement {
             <Text variant="labelMedium" numberOfLines={2}>
               {item.clientName}
             </Text>
-            <SecondaryText numberOfLines={2}>
-              {item.details.filter(Boolean).join(' · ')}
-            </SecondaryText>
+            <SecondaryText numberOfLines={2}>{details.join(' · ')}</SecondaryText>
           </ListRow>
         </Animated.View>
       </GestureDetector>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { RegistrationTile } from '@/components/registration-tile';
-import { AmountText, MainAmountText } from '@/components/ui/amount-text';
+import { AmountText, MainAmountText, useFreeTextMask } from '@/components/ui/amount-text';
 import { Banner } from '@/components/ui/banner';
 import { Overline, Section } from '@/components/ui/headings';
 import { ListGroup } from '@/components/ui/list-group';
@@ -20,6 +20,7 @@ import { DepositStatusBadge } from './deposit-status-badge';
 import { StatusTimeline } from './status-timeline';
 
 export function DepositDetails({ deposit }: { deposit: Schemas['Deposit'] }): ReactElement {
+  const maskFreeText = useFreeTextMask();
   const isStopped = deposit.status === 'Rejected' || deposit.status === 'Cancelled';
   return (
     <>
@@ -29,7 +30,11 @@ export function DepositDetails({ deposit }: { deposit: Schemas['Deposit'] }): Re
         <DepositStatusBadge status={deposit.status} />
       </View>
       {deposit.rejectReason !== null && (
-        <Banner tone="error" title="Why it was rejected" message={deposit.rejectReason} />
+        <Banner
+          tone="error"
+          title="Why it was rejected"
+          message={maskFreeText(deposit.rejectReason)}
+        />
       )}
       <CheckImages deposit={deposit} />
       <StatusTimeline deposit={deposit} />

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { AmountText } from '@/components/ui/amount-text';
+import { AmountText, useFreeTextMask } from '@/components/ui/amount-text';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { formatClientNames } from '@/domain/deposits';
@@ -13,12 +13,13 @@ import { DepositStatusBadge } from './deposit-status-badge';
 
 export function DepositRow({ deposit }: { deposit: Schemas['Deposit'] }): ReactElement {
   const router = useRouter();
+  const maskFreeText = useFreeTextMask();
   const clientNames = new Set(deposit.allocations.map((allocation) => allocation.clientName));
   return (
     <ListRow
       leading={<IconTile {...STATUS_STYLES[deposit.status]} />}
       title={formatClientNames([...clientNames])}
-      subtitle={deposit.rejectReason ?? deposit.reference}
+      subtitle={deposit.rejectReason ? maskFreeText(deposit.rejectReason) : deposit.reference}
       values={
         <>
           <AmountText cents={parseCents(deposit.checkAmount)} />
