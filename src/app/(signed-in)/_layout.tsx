@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Portal } from 'react-native-paper';
 
+import { SheetHost } from '@/components/ui/sheet-host';
 import { DepositUpdates } from '@/features/deposits/deposit-updates';
 import { QueryProvider } from '@/queries/query-provider';
 import { useAppSelector } from '@/store/hooks';
@@ -15,9 +15,9 @@ export default function SignedInLayout(): ReactElement | null {
   return (
     <QueryProvider>
       {/* Sheets render here, so that they read queries and unmount when the session locks. */}
-      <Portal.Host>
+      <SheetHost>
         <Stack screenOptions={{ headerShown: false }} />
-      </Portal.Host>
+      </SheetHost>
       <DepositUpdates />
     </QueryProvider>
   );

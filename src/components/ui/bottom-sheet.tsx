@@ -1,9 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import {
-  BackHandler,
   Keyboard,
   KeyboardAvoidingView,
-  Platform,
   Pressable,
   StyleSheet,
   useWindowDimensions,
@@ -18,12 +16,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { MOTION_DURATION_MS, radii, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/themes';
 
+import { useAnnouncement } from './banner';
 import { Section } from './headings';
+import { useSheetRegistration } from './sheet-host';
+import { useAndroidBack } from './use-android-back';
 
 const DISMISS_DRAG_DISTANCE = 80;
 const TIMING = { duration: MOTION_DURATION_MS };
 
-export interface BottomSheetProps {
+interface BottomSheetProps {
   title: string;
   /** Shown at the end of the title. */
   accessory?: ReactNode;
@@ -48,20 +49,14 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const offset = useSharedValue(height);
+  useSheetRegistration();
+  useAnnouncement(title);
+  useAndroidBack(onDismiss);
 
   useEffect(() => {
     Keyboard.dismiss();
     offset.set(withTiming(0, TIMING));
   }, [offset]);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
 
   const slideOut = (): void => {
     'worklet';

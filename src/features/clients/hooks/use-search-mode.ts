@@ -1,6 +1,8 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useAndroidBack } from '@/components/ui/use-android-back';
 
 export interface SearchMode {
   /** True from the field's first focus until Cancel, so closing the keyboard moves no row. */
@@ -33,16 +35,7 @@ export function useSearchMode({ onStart, onCancel }: SearchModeOptions): SearchM
     onCancel();
   }
 
-  const handleBackPress = useEffectEvent(() => {
-    cancelSearch();
-    return true;
-  });
-
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isActive || !isScreenFocused) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, [isActive, isScreenFocused]);
+  useAndroidBack(cancelSearch, { isEnabled: isActive && isScreenFocused });
 
   // A tap on a result leaves the keyboard open, where it would cover the next screen.
   useEffect(() => {

@@ -63,6 +63,7 @@ function CheckImage({ label, path }: { label: string; path: string }): ReactElem
         >
           <ScrollView horizontal>
             <Image
+              accessible
               aria-label={title}
               source={{ uri }}
               resizeMode="contain"
