@@ -1,11 +1,15 @@
-import type { LocalNotification, Notifications } from '@/device/notifications';
+import type {
+  LocalNotification,
+  NotificationPermission,
+  Notifications,
+} from '@/device/notifications';
 
 import { createEmitter } from './emitter';
 
 export interface FakeNotifications extends Notifications {
+  permission: NotificationPermission;
   /** The advisor's answer to the system prompt. */
-  isAllowed: boolean;
-  permissionRequestCount: number;
+  promptAnswer: NotificationPermission;
   shownNotifications: LocalNotification[];
   pressNotification(): void;
 }
@@ -13,15 +17,20 @@ export interface FakeNotifications extends Notifications {
 export function createFakeNotifications(): FakeNotifications {
   const presses = createEmitter<void>();
   const notifications: FakeNotifications = {
-    isAllowed: true,
-    permissionRequestCount: 0,
+    permission: 'granted',
+    promptAnswer: 'granted',
     shownNotifications: [],
+    getPermission: async () => notifications.permission,
     async requestPermission() {
-      notifications.permissionRequestCount += 1;
-      return notifications.isAllowed;
+      if (notifications.permission !== 'undetermined') return;
+      notifications.permission = notifications.promptAnswer;
     },
     async showNotification(notification) {
-      if (notifications.isAllowed) notifications.shownNotifications.push(notification);
+      if (notifications.permission !== 'granted') return;
+      notifications.shownNotifications.push(notification);
+    },
+    async dismissNotifications() {
+      notifications.shownNotifications = [];
     },
     subscribeToPress: presses.subscribe,
     pressNotification: () => presses.emit(),

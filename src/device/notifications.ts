@@ -7,10 +7,16 @@ export interface LocalNotification {
   body: string;
 }
 
+/** "denied" means that only the phone's settings can still grant it. */
+export type NotificationPermission = 'granted' | 'undetermined' | 'denied';
+
 export interface Notifications {
-  /** Resolves with whether alerts are allowed. The system prompts only while it may still ask. */
-  requestPermission(): Promise<boolean>;
+  getPermission(): Promise<NotificationPermission>;
+  /** The system prompts only while the permission is undetermined. */
+  requestPermission(): Promise<void>;
   /** Shows nothing without permission. */
   showNotification(notification: LocalNotification): Promise<void>;
+  /** Removes the app's delivered notifications from the system's list. */
+  dismissNotifications(): Promise<void>;
   subscribeToPress: Subscribe<void>;
 }

@@ -43,13 +43,12 @@ export function useBackgroundSync(): SyncStatus {
   }
 
   // As a query, the sync never overlaps itself, runs on reconnect and is aborted on unmount.
-  useQuery({
+  const { isError } = useQuery({
     queryKey: ['background-sync'],
     queryFn: (context) => runSync(context).finally(() => setProgress(null)),
     refetchInterval: (query) => (query.state.error ? RETRY_INTERVAL_MS : SYNC_INTERVAL_MS),
     refetchOnWindowFocus: (query) => query.isStaleByTime(SYNC_INTERVAL_MS),
-    notifyOnChangeProps: [],
   });
 
-  return { progress, lastCompletedAt, isMemoryOnly: cache.isMemoryOnly() };
+  return { progress, lastCompletedAt, hasFailed: isError, isMemoryOnly: cache.isMemoryOnly() };
 }

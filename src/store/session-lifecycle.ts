@@ -114,6 +114,7 @@ export function endSession(reason: EndReason): AppThunk {
     await Promise.all([
       sessionStorage.deleteSession(),
       cache.destroy(),
+      dependencies.notifications.dismissNotifications(),
       isEnrollmentInvalid && sessionStorage.deleteBiometricSecrets(advisorId),
     ]).catch(dependencies.crashReporter.reportError);
   };

@@ -51,12 +51,14 @@ export function completeSignIn(code: string): AppThunk {
 
 /** Revokes a locked session, and returns its stored cache key if it belongs to `advisorId`. */
 function replacePreviousSession(advisorId: string): AppThunk<string | null> {
-  return async (dispatch, _getState, { cache }) => {
+  return async (dispatch, _getState, { cache, dependencies }) => {
+    const { crashReporter, notifications } = dependencies;
     const previous = await dispatch(loadStoredSession());
     if (!previous) return null;
     void dispatch(revokeSession(previous.refreshToken));
     if (previous.advisor.id === advisorId) return previous.cacheKey;
     await cache.destroy();
+    await notifications.dismissNotifications().catch(crashReporter.reportError);
     return null;
   };
 }

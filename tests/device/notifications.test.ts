@@ -5,7 +5,7 @@ import { createNativeNotifications } from '@/device/native/notifications';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
-  requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -29,6 +29,13 @@ test('a notification shows while the app is open', async () => {
   expect(await handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
 });
 
-test('a denied permission resolves with false', async () => {
-  expect(await createNativeNotifications().requestPermission()).toBe(false);
+test.each([
+  [{ status: 'granted', granted: true, canAskAgain: true }, 'granted'],
+  [{ status: 'denied', granted: true, canAskAgain: true }, 'denied'],
+  [{ status: 'denied', granted: false, canAskAgain: true }, 'undetermined'],
+  [{ status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+])('the permission %j is %s', async (response, expected) => {
+  jest.mocked(ExpoNotifications.getPermissionsAsync).mockResolvedValue(response as never);
+
+  expect(await createNativeNotifications().getPermission()).toBe(expected);
 });

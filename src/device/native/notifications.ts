@@ -1,6 +1,8 @@
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
+  dismissAllNotificationsAsync,
+  getPermissionsAsync,
   requestPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
@@ -34,9 +36,15 @@ export function createNativeNotifications(): Notifications {
   });
 
   return {
+    async getPermission() {
+      const { canAskAgain, granted, status } = await getPermissionsAsync();
+      if (status === 'granted') return 'granted';
+      // On Android `granted` ignores the app's switch in the phone's settings.
+      return canAskAgain && !granted ? 'undetermined' : 'denied';
+    },
     async requestPermission() {
       await createAndroidChannel();
-      return (await requestPermissionsAsync()).granted;
+      await requestPermissionsAsync();
     },
     async showNotification({ id, title, body }) {
       await createAndroidChannel();
@@ -46,6 +54,7 @@ export function createNativeNotifications(): Notifications {
         trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
       });
     },
+    dismissNotifications: dismissAllNotificationsAsync,
     subscribeToPress(listener) {
       const subscription = addNotificationResponseReceivedListener(() => listener());
       return () => subscription.remove();

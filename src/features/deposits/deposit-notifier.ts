@@ -11,7 +11,7 @@ export interface DepositNotifier {
 }
 
 export function createDepositNotifier(
-  { keyValueStore, notifications }: Dependencies,
+  { crashReporter, keyValueStore, notifications }: Dependencies,
   advisorId: string,
 ): DepositNotifier {
   const storageKey = `last-deposit-change.v1.${advisorId}`;
@@ -23,7 +23,9 @@ export function createDepositNotifier(
       if (!isBackOfficeStatus(status) || notifiedEvents.has(eventKey)) return;
       notifiedEvents.add(eventKey);
       const title = `Deposit ${DEPOSIT_STATUS_LABELS[status].toLowerCase()}`;
-      void notifications.showNotification({ id: reference, title, body: reference });
+      notifications
+        .showNotification({ id: reference, title, body: reference })
+        .catch(crashReporter.reportError);
     },
 
     async takeChangedDeposits(deposits) {

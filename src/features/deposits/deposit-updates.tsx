@@ -12,7 +12,7 @@ import { createDepositNotifier } from './deposit-notifier';
 /** Follows the advisor's deposits on every screen while the session is active. */
 export function DepositUpdates(): null {
   const dependencies = useDependencies();
-  const { notifications } = dependencies;
+  const { crashReporter, notifications } = dependencies;
   const router = useRouter();
   const { id: advisorId, depositNotificationsEnabled } = useAdvisor();
   const deposits = useRecentDeposits().data?.items;
@@ -26,16 +26,21 @@ export function DepositUpdates(): null {
   useDepositSocket((event) => {
     if (!depositNotificationsEnabled) return;
     // Just after a submission, the reason for the system's prompt is plain.
-    if (event.status === 'Submitted') void notifications.requestPermission();
+    if (event.status === 'Submitted') {
+      notifications.requestPermission().catch(crashReporter.reportError);
+    }
     notifier.notifyStatus(event);
   });
 
   useEffect(() => {
     if (!deposits) return;
-    void notifier.takeChangedDeposits(deposits).then((changedDeposits) => {
-      if (depositNotificationsEnabled) changedDeposits.forEach(notifier.notifyStatus);
-    });
-  }, [depositNotificationsEnabled, deposits, notifier]);
+    notifier
+      .takeChangedDeposits(deposits)
+      .then((changedDeposits) => {
+        if (depositNotificationsEnabled) changedDeposits.forEach(notifier.notifyStatus);
+      })
+      .catch(crashReporter.reportError);
+  }, [crashReporter, depositNotificationsEnabled, deposits, notifier]);
 
   useEffect(
     () => notifications.subscribeToPress(() => router.navigate('/deposits')),

@@ -14,8 +14,9 @@ import { router } from 'expo-router';
 
 import { createDraft } from '@/domain/deposit-draft';
 import { createDraftStore } from '@/storage/draft-store';
+import { writeWatchlist } from '@/storage/watchlist';
 
-const FIRST_ADVISOR_TEXT = /Thomas Ellery|Unfinished deposit|Jordan Whitfield/;
+const FIRST_ADVISOR_TEXT = /Thomas Ellery|Unfinished deposit|Jordan Whitfield|MSFT/;
 
 async function openTab(url, title) {
   await act(() => router.navigate(url));
@@ -39,9 +40,13 @@ test.each([
 ])('after one advisor %s, a second sees nothing of the first', async (_name, leavePhone) => {
   await createSignedInApplication({ usesBiometrics: true });
   await createDraftStore(device, '1').saveDraft(createDraft('draft-1', { checkAmountText: '75' }));
+  await writeWatchlist(device.keyValueStore, '1', ['MSFT']);
   const { cache, credentials } = await launchApp();
   await screen.findByText('Unfinished deposit');
   await waitFor(async () => expect(await cache.getStore().read('/clients')).not.toBeNull());
+  await device.notifications.showNotification({ id: 'DEP-1', title: 'Deposit accepted', body: '' });
+  await openTab('/market', 'Market');
+  await screen.findByText('MSFT');
   await leavePhone();
 
   // While the server fails, only cached clients could show.
@@ -56,6 +61,8 @@ test.each([
   api.recover('GET /clients');
   await pressButton('Try again');
   await screen.findByText('Ines Duarte');
+  await openTab('/market', 'Market');
+  await screen.findByText('Your watchlist is empty');
   await openTab('/settings', 'Settings');
   await screen.findByText('Sam Marlowe');
 
@@ -63,4 +70,5 @@ test.each([
     0,
   );
   expect(credentials.secrets.unlockSecret).toBeNull();
+  expect(device.notifications.shownNotifications).toEqual([]);
 });

@@ -1,7 +1,9 @@
 import { buildDeposit } from '@dev/fake-api/responses/deposits';
+import { createFakeCrashReporter } from '@dev/fakes/crash-reporter';
 import { createMemoryDisk } from '@dev/fakes/disk';
 import { createFakeKeyValueStore } from '@dev/fakes/key-value-store';
 import { createFakeNotifications } from '@dev/fakes/notifications';
+import { waitFor } from '@testing-library/react-native';
 
 import { createDepositNotifier } from '@/features/deposits/deposit-notifier';
 
@@ -10,6 +12,7 @@ let notifier;
 
 beforeEach(() => {
   device = {
+    crashReporter: createFakeCrashReporter(),
     keyValueStore: createFakeKeyValueStore(createMemoryDisk()),
     notifications: createFakeNotifications(),
   };
@@ -27,6 +30,15 @@ test('a repeated event shows one alert', () => {
   notifier.notifyStatus({ reference: 'DEP-1', status: 'Accepted' });
 
   expect(device.notifications.shownNotifications).toHaveLength(1);
+});
+
+test('a failure to show an alert is reported', async () => {
+  const error = new Error('Notification service unavailable');
+  device.notifications.showNotification = () => Promise.reject(error);
+
+  notifier.notifyStatus({ reference: 'DEP-1', status: 'Accepted' });
+
+  await waitFor(() => expect(device.crashReporter.reportedErrors).toEqual([error]));
 });
 
 test('nothing counts as changed at the first sign-in on a phone', async () => {

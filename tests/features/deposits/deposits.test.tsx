@@ -149,6 +149,26 @@ describe('a back-office decision', () => {
   });
 });
 
+test.each(['/deposits', '/deposits/71'])('%s masks the amount in a reject reason', async (url) => {
+  respondWithDeposit(buildDeposit({ status: 'Rejected', rejectReason: 'Written for $1,250.00' }));
+  await launchSignedIn(url);
+
+  await pressButton('Hide amounts');
+
+  expect(await screen.findByText('Written for •••••')).toBeOnTheScreen();
+});
+
+test('a failure to store the last change time is reported', async () => {
+  const error = new Error('The disk is full');
+  const { setItem } = device.keyValueStore;
+  device.keyValueStore.setItem = (key, value) =>
+    key.startsWith('last-deposit-change') ? Promise.reject(error) : setItem(key, value);
+
+  await launchSignedIn('/deposits');
+
+  await waitFor(() => expect(device.crashReporter.reportedErrors).toContain(error));
+});
+
 test('a lost socket is reopened', async () => {
   await launchSignedIn('/deposits');
   const firstSocket = await findOpenSocket();

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,25 +9,31 @@ import { spacing } from '@/theme/metrics';
 import { useAdvisorSettings } from '../hooks/use-advisor-settings';
 import { SwitchRow } from './switch-row';
 
+/** The setting also controls the server's mail, so it can be on without the phone's permission. */
 export function NotificationRow({ onError }: { onError: (error: Error) => void }): ReactElement {
   const { linking, notifications } = useDependencies();
   const { settings, saveSettings } = useAdvisorSettings(onError);
-  const permission = useMutation({
+  const { data: permission, refetch: refetchPermission } = useQuery({
+    queryKey: ['notification-permission'],
+    queryFn: () => notifications.getPermission(),
+    refetchOnWindowFocus: 'always',
+  });
+  const { mutate: requestPermission } = useMutation({
     mutationFn: () => notifications.requestPermission(),
-    onSuccess(isAllowed) {
-      if (isAllowed) saveSettings({ depositNotificationsEnabled: true });
-    },
+    onSuccess: () => refetchPermission(),
     onError,
   });
+  const isOn = settings.depositNotificationsEnabled;
+  const isBlocked = isOn && permission !== undefined && permission !== 'granted';
 
   function changeSetting(shouldEnable: boolean): void {
-    if (shouldEnable) permission.mutate();
-    else saveSettings({ depositNotificationsEnabled: false });
+    saveSettings({ depositNotificationsEnabled: shouldEnable });
+    if (shouldEnable) requestPermission();
   }
 
-  function openPhoneSettings(): void {
-    permission.reset();
-    linking.openSettings().catch(onError);
+  function allowNotifications(): void {
+    if (permission === 'denied') linking.openSettings().catch(onError);
+    else requestPermission();
   }
 
   return (
@@ -35,18 +41,17 @@ export function NotificationRow({ onError }: { onError: (error: Error) => void }
       <SwitchRow
         icon="bell-outline"
         title="Deposit status"
-        description="Notify me when it changes"
-        isOn={settings.depositNotificationsEnabled}
-        isPending={permission.isPending}
+        description={isBlocked ? 'By email only' : 'Notify me when it changes'}
+        isOn={isOn}
         onChange={changeSetting}
       />
-      {permission.data === false && (
+      {isBlocked && (
         <View style={styles.banner}>
           <Banner
             tone="warning"
             icon="bell-off-outline"
-            message="This phone blocks Repbook’s notifications."
-            action={{ label: 'Allow', onPress: openPhoneSettings }}
+            message="Notifications are off on this phone."
+            action={{ label: 'Allow', onPress: allowNotifications }}
           />
         </View>
       )}

@@ -4,23 +4,26 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { SecondaryText } from '@/components/ui/text';
 import { formatAsOf } from '@/domain/dates';
-import { formatCount } from '@/domain/numbers';
+import { formatCount, groupThousands } from '@/domain/numbers';
 import { useSyncStatus, type SyncStatus } from '@/queries/sync-status';
+import { useIsOffline } from '@/store/connectivity';
 
-function describeSyncStatus({ progress, lastCompletedAt, isMemoryOnly }: SyncStatus): string {
+function describeSyncStatus(status: SyncStatus, isOffline: boolean): string {
+  const { progress, lastCompletedAt, hasFailed, isMemoryOnly } = status;
   if (progress) {
     const total = formatCount(progress.totalAccountCount, 'account');
-    return `Saving ${progress.syncedAccountCount.toLocaleString('en-US')} of ${total}`;
+    return `Saving ${groupThousands(String(progress.syncedAccountCount))} of ${total}`;
   }
   if (isMemoryOnly) return 'This build can’t encrypt it, so it’s kept only until Repbook locks';
-  if (lastCompletedAt === null) return 'Saves when you’re connected';
-  return `All accounts saved at ${formatAsOf(lastCompletedAt)}`;
+  if (lastCompletedAt !== null) return `All accounts saved at ${formatAsOf(lastCompletedAt)}`;
+  if (isOffline) return 'Saves when you’re connected';
+  return hasFailed ? 'Couldn’t save your accounts. Trying again soon' : 'Saving your accounts';
 }
 
 export function OfflineDataRow(): ReactElement {
   return (
     <ListRow title="Offline data" leading={<IconTile icon="cloud-download-outline" />}>
-      <SecondaryText>{describeSyncStatus(useSyncStatus())}</SecondaryText>
+      <SecondaryText>{describeSyncStatus(useSyncStatus(), useIsOffline())}</SecondaryText>
     </ListRow>
   );
 }

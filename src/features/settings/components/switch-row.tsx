@@ -21,7 +21,7 @@ interface SwitchRowProps {
   isOn: boolean;
   disabled?: boolean;
   /** Ignores presses while a change is being saved. */
-  isPending: boolean;
+  isPending?: boolean;
   onChange: (isOn: boolean) => void;
 }
 
