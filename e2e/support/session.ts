@@ -4,6 +4,8 @@ import { execFileSync } from 'node:child_process';
 import testLogins from '../../dev/test-logins.json';
 import { API_URL } from './addresses';
 
+const TOTP_STEP_MS = 30_000;
+
 export const logins = testLogins.advisors;
 
 export async function submitCredentials(page: Page, { userId, password }) {
@@ -37,11 +39,15 @@ export async function signIn(page: Page, login = logins.main, { usesBiometrics =
   await expect(clientsHeading).toBeVisible();
 }
 
-/** Types the current RFC 6238 code of `totpSecret`, as an authenticator app shows it. */
+/** Types the current RFC 6238 code of `totpSecret`, or the next if an earlier run used that one. */
 export async function enterAuthenticatorCode(page: Page, { totpSecret }) {
   const script = 'import pyotp, sys; print(pyotp.TOTP(sys.argv[1]).now())';
-  const code = execFileSync('server/.venv/bin/python', ['-c', script, totpSecret]);
-  await page.getByLabel('6-digit code').fill(String(code).trim());
+  await expect(async () => {
+    const code = execFileSync('server/.venv/bin/python', ['-c', script, totpSecret]);
+    const response = page.waitForResponse(`${API_URL}/auth/verify`);
+    await page.getByLabel('6-digit code').fill(String(code).trim());
+    expect((await response).status()).toBe(200);
+  }).toPass({ intervals: [TOTP_STEP_MS], timeout: 3 * TOTP_STEP_MS });
 }
 
 /** Sends the app to the background for `minutes`, during which no timer fires. */

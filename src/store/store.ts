@@ -19,6 +19,9 @@ import { sessionSlice } from './session';
 
 const reducer = combineSlices(connectivitySlice, preferencesSlice, sessionSlice);
 
+/** The development checks time themselves by the wall clock, so a busy CPU would make them warn. */
+const CHECK_OPTIONS = { warnAfter: Infinity };
+
 /** The third argument of every thunk. */
 export interface Services {
   api: AxiosInstance;
@@ -45,6 +48,10 @@ export function createStore(services: Services): AppStore {
     reducer,
     devTools: false,
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument: services } }),
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        immutableCheck: CHECK_OPTIONS,
+        serializableCheck: CHECK_OPTIONS,
+      }),
   });
 }

@@ -3,7 +3,8 @@ import { buildAccount, buildClient } from '@dev/fake-api/responses/clients';
 import { useQueryClient } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
 import { api, device } from '@tests/support/application';
-import { advanceClock, launchHook, setConnected, suspendApp } from '@tests/support/queries';
+import { launchHook, setConnected } from '@tests/support/queries';
+import { advanceWallClock, resumeAfter } from '@tests/support/session';
 
 import { useAccountSnapshot } from '@/queries/account-snapshots';
 import { useSyncStatus } from '@/queries/sync-status';
@@ -56,7 +57,7 @@ async function completeFirstSync(useScreen?) {
 async function completeNextSync(hook, elapsedMs = SYNC_INTERVAL_MS) {
   responses = [];
   const startTime = Date.now() + elapsedMs;
-  await suspendApp(elapsedMs);
+  await resumeAfter({ seconds: elapsedMs / 1000 });
   await waitForCompletion(hook, startTime);
 }
 
@@ -111,7 +112,7 @@ describe('an unchanged page', () => {
     const hook = await completeFirstSync();
 
     await completeNextSync(hook, 23 * HOUR_MS);
-    advanceClock(23 * HOUR_MS);
+    advanceWallClock({ hours: 23 });
 
     expect(getPageStatuses()).toEqual([304, 304, 304]);
     expect((await hook.store.read(FIRST_PATH)).body).toEqual(firstSnapshot);
@@ -158,7 +159,7 @@ test('every row is current after the cursors shift and shift back', async () => 
   serveAccounts(1, 100);
 
   await completeNextSync(hook, 23 * HOUR_MS);
-  advanceClock(23 * HOUR_MS);
+  advanceWallClock({ hours: 23 });
   await hook.store.removeExpired();
 
   expect(await countSnapshotRows(hook)).toBe(100);
@@ -201,7 +202,7 @@ test('locking during the first read of the cache leaves no query in memory', asy
   let finishRead;
   const pendingRead = new Promise<null>((resolve) => (finishRead = resolve));
   jest.spyOn(hook.store, 'read').mockReturnValue(pendingRead);
-  await suspendApp(SYNC_INTERVAL_MS);
+  await resumeAfter({ seconds: SYNC_INTERVAL_MS / 1000 });
 
   await hook.unmount();
   await act(() => finishRead(null));

@@ -2,7 +2,8 @@ import { buildAccountSnapshot } from '@dev/fake-api/responses/accounts';
 import { advisor } from '@dev/fake-api/responses/auth';
 import { act, waitFor } from '@testing-library/react-native';
 import { api, createSignedInApplication, device } from '@tests/support/application';
-import { advanceClock, launchHook, setConnected, suspendApp } from '@tests/support/queries';
+import { launchHook, setConnected } from '@tests/support/queries';
+import { advanceWallClock, resumeAfter } from '@tests/support/session';
 import { AxiosError } from 'axios';
 
 import { useAccountSnapshot, useAccountSnapshots } from '@/queries/account-snapshots';
@@ -32,7 +33,7 @@ async function cacheAccount() {
   const { store, unmount } = await launchLoadedAccount();
   const { fetchedAt } = await store.read(PATH);
   await unmount();
-  advanceClock(HOUR_MS);
+  advanceWallClock({ hours: 1 });
   return fetchedAt;
 }
 
@@ -106,7 +107,7 @@ test('data that expires while on screen leaves memory and disk', async () => {
   const { result, store } = await launchLoadedAccount();
   await setConnected(false);
 
-  await suspendApp(25 * HOUR_MS);
+  await resumeAfter({ hours: 25 });
 
   await waitFor(() => expect(result.current.data).toBeUndefined());
   expect(await store.listPaths()).toEqual([]);

@@ -25,10 +25,17 @@ beforeEach(async () => {
 
 afterEach(() => api.stop());
 
+/** The router requires a screen at its first render, which on a cold cache would use up a wait. */
+function loadRoutes() {
+  const routeContext = getMockContext('src/app');
+  for (const routePath of routeContext.keys()) routeContext(routePath);
+  return routeContext;
+}
+
 async function renderApplication(application, url) {
   await render(
     <ApplicationProvider application={application}>
-      <ExpoRoot context={getMockContext('src/app')} location={url} />
+      <ExpoRoot context={loadRoutes()} location={url} />
     </ApplicationProvider>,
   );
   return application;

@@ -7,29 +7,9 @@ import { useDeviceConnectivity } from '@/queries/use-device-connectivity';
 import { device } from './application';
 
 const CACHE_KEY = 'c3'.repeat(32);
-const getRealTime = Date.now;
-
-let clockOffsetMs;
-
-beforeEach(() => {
-  clockOffsetMs = 0;
-  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + clockOffsetMs);
-});
-
-/** Moves the phone's clock. Timers keep running in real time. */
-export function advanceClock(durationMs) {
-  clockOffsetMs += durationMs;
-}
 
 export async function setConnected(isConnected) {
   await act(() => device.network.setConnected(isConnected));
-}
-
-/** Sends the app to the background, and resumes it `durationMs` later. */
-export async function suspendApp(durationMs) {
-  await act(() => device.lifecycle.setActive(false));
-  advanceClock(durationMs);
-  await act(() => device.lifecycle.setActive(true));
 }
 
 function DataLayer({ children }) {

@@ -4,18 +4,21 @@ import { milliseconds } from 'date-fns/milliseconds';
 import { device } from './application';
 
 const readRealClock = Date.now;
-let clockOffsetMs = 0;
-let clockSpy;
 
 afterEach(() => {
-  clockSpy?.mockRestore();
-  clockOffsetMs = 0;
+  Date.now = readRealClock;
 });
 
 /** Moves `Date.now` and fires no timer, as time in the background does. */
 export function advanceWallClock(duration) {
-  clockOffsetMs += milliseconds(duration);
-  clockSpy = jest.spyOn(Date, 'now').mockImplementation(() => readRealClock() + clockOffsetMs);
+  const readClock = Date.now;
+  Date.now = () => readClock() + milliseconds(duration);
+}
+
+/** From now on, only `advanceWallClock` moves `Date.now`. */
+export function freezeWallClock() {
+  const frozenTime = Date.now();
+  Date.now = () => frozenTime;
 }
 
 export async function resumeAfter(duration) {
@@ -46,6 +49,6 @@ export async function enterCode(code = '123456') {
 export async function confirmSignOut() {
   await pressButton('Sign out');
   await findHeading('Sign out of Repbook?');
-  await fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await pressButton('Sign out');
   await screen.findByLabelText('User ID');
 }

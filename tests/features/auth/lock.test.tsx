@@ -11,6 +11,7 @@ import {
   advanceWallClock,
   enterCode,
   findHeading,
+  freezeWallClock,
   pressButton,
   resumeAfter,
   submitCredentials,
@@ -62,9 +63,12 @@ describe('the inactivity lock', () => {
 
   test('a timeout in the foreground locks without a prompt', async () => {
     await launchWithBiometrics();
+    freezeWallClock();
     await touchElement(screen.getByText('Jordan Whitfield'));
+    await resumeAfter({ minutes: 9, seconds: 59 });
+    await waitFor(() => expect(screen.queryByLabelText('Content hidden')).not.toBeOnTheScreen());
 
-    await resumeAfter({ minutes: 9, seconds: 56 });
+    advanceWallClock({ seconds: 1 });
 
     expect(await screen.findByText('Locked after 10 minutes without use.')).toBeOnTheScreen();
     expect(device.biometrics.promptCount).toBe(0);
