@@ -5,22 +5,12 @@ import { API_URL } from '../support/addresses';
 import { captureState } from '../support/capture-state';
 import { startDeposit } from '../support/deposit-check';
 import { goBack, openClient, openTab, searchClients } from '../support/navigation';
+import { suspendRequests } from '../support/requests';
 import { logins, resumeAfterMinutes, signIn } from '../support/session';
 import { test } from '../support/test';
 
 async function pressButton(page: Page, name) {
   await page.getByRole('button', { name }).click();
-}
-
-/** Holds the matching API requests. The returned function answers them, and later ones, with 500. */
-async function suspendRequests(page: Page, pathPattern) {
-  let failRequests;
-  const failure = new Promise((resolve) => (failRequests = resolve));
-  await page.route(
-    (url) => url.origin === API_URL && pathPattern.test(url.pathname),
-    (route) => failure.then(() => route.fulfill({ status: 500 })),
-  );
-  return failRequests;
 }
 
 test('Clients', async ({ page }) => {
@@ -165,6 +155,34 @@ test('An open draft, a failed refresh and a reassigned client', async ({ page })
   await pressButton(page, 'Try again');
   await page.getByText('Client not available').waitFor();
   await captureState(page, 'client-unavailable');
+});
+
+test('A client whose data is not saved', async ({ page }) => {
+  await page.route(/snapshot/, (route) => route.abort());
+  await signIn(page);
+  await openClient(page, 'Margaret Alvarez');
+  await page.evaluate(() => window.device.network.setConnected(false));
+  await page.getByText('Not saved on this phone.').waitFor();
+  await scrollList(page, 5000);
+  await captureState(page, 'client-not-saved');
+
+  // Data fetched after the phone's current time counts as expired.
+  await suspendRequests(page, /^\/clients$/);
+  await page.evaluate(() => window.device.network.setConnected(true));
+  await resumeAfterMinutes(page, -0.9);
+  await page.getByRole('heading', { name: 'Client', exact: true }).waitFor();
+  await captureState(page, 'client-loading');
+});
+
+test('A draft from yesterday', async ({ page }) => {
+  await page.clock.setSystemTime('2027-01-12T23:55:00-05:00');
+  await signIn(page);
+  await startDeposit(page, '500');
+  await goBack(page);
+  await resumeAfterMinutes(page, 5);
+  await openTab(page, 'Alerts');
+  await page.getByText('Draft from yesterday').waitFor();
+  await captureState(page, 'alerts-draft');
 });
 
 test('No clients', async ({ page }) => {

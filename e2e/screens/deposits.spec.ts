@@ -1,7 +1,8 @@
-import { API_URL } from '../support/addresses';
 import { captureState } from '../support/capture-state';
+import { allocateCheck, startDeposit } from '../support/deposit-check';
 import { goBack, openTab } from '../support/navigation';
-import { logins, signIn } from '../support/session';
+import { suspendRequests } from '../support/requests';
+import { logins, resumeAfterMinutes, signIn } from '../support/session';
 import { test } from '../support/test';
 
 async function openDeposit(page, statusLabel) {
@@ -37,14 +38,36 @@ test('Deposits and a deposit in each status', async ({ page }) => {
   await captureState(page, 'deposits-offline-amounts-hidden');
 });
 
+test('A draft, and a deposit without content', async ({ page }) => {
+  await signIn(page);
+  await openTab(page, 'Deposits');
+  await openDeposit(page, 'Accepted');
+  // Data fetched after the phone's current time counts as expired.
+  const failRequests = await suspendRequests(page, /^\/deposits/);
+  await resumeAfterMinutes(page, -0.9);
+  await page.getByRole('progressbar').waitFor();
+  await captureState(page, 'deposit-loading');
+  failRequests();
+  await captureState(page, 'deposit-error');
+  await page.unrouteAll();
+  await goBack(page);
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await startDeposit(page, '1250');
+  await allocateCheck(page, [['4821', '1250']]);
+  await goBack(page);
+  await captureState(page, 'deposits-draft', { isContent: true });
+  await page.getByRole('button', { name: 'Discard draft:' }).tap();
+  await captureState(page, 'deposits-discard-sheet');
+});
+
 test('Deposits without content', async ({ page }) => {
-  const pendingRoutes = [];
-  await page.route(`${API_URL}/deposits`, (route) => pendingRoutes.push(route));
+  const failRequests = await suspendRequests(page, /^\/deposits$/);
   await signIn(page, logins.noClients);
   await openTab(page, 'Deposits');
   await captureState(page, 'deposits-loading');
 
-  await pendingRoutes.at(-1).fulfill({ status: 500 });
+  failRequests();
   await page.getByText('Couldn’t load this').waitFor();
   await captureState(page, 'deposits-error');
 
