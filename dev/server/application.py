@@ -15,9 +15,9 @@ from sqlalchemy import URL
 from dev.server.console_mail import SMS_DOMAIN, ConsoleMailServer
 from dev.server.database import get_image_directory
 from dev.server.sample_checks import get_sample_check
+from repbook.advisors.models import TOTP_PURPOSE
 from repbook.application import create_app
 from repbook.auth.models import Challenge
-from repbook.auth.totp import TOTP_PURPOSE
 from repbook.context import get_cipher
 from repbook.database import db
 from repbook.dependencies import Dependencies

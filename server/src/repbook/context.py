@@ -2,10 +2,11 @@
 
 from typing import cast
 
-from flask import current_app
+from flask import current_app, g
 
 from repbook.dependencies import Dependencies
 from repbook.encryption import Cipher
+from repbook.key_verification import verify_key
 from repbook.settings import Settings
 
 
@@ -18,4 +19,9 @@ def get_dependencies() -> Dependencies:
 
 
 def get_cipher() -> Cipher:
-    return cast(Cipher, current_app.extensions["repbook.cipher"])
+    """Return the cipher, after verifying its key once per request, command or task."""
+    if "verified_cipher" not in g:
+        cipher = current_app.extensions["repbook.cipher"]
+        verify_key(cipher)
+        g.verified_cipher = cipher
+    return cast(Cipher, g.verified_cipher)

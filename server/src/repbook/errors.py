@@ -13,6 +13,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from repbook.extensions import limiter
+from repbook.key_verification import KeyMismatchError
 from repbook.schemas import ApiModel
 
 logger = structlog.get_logger(__name__)
@@ -87,6 +88,14 @@ def handle_database_outage(error: OperationalError | PoolTimeoutError) -> Respon
     )
 
 
+def handle_key_mismatch(_error: KeyMismatchError) -> Response:
+    logger.error("encryption_key_mismatch", setting="DATA_ENCRYPTION_KEY")
+    message = "The server is misconfigured. Contact your administrator."
+    return handle_api_error(
+        ApiError(HTTPStatus.SERVICE_UNAVAILABLE, "encryption_key_mismatch", message)
+    )
+
+
 def handle_unexpected_error(error: Exception) -> Response:
     logger.error("unhandled_exception", exc_info=error)
     message = "The server failed to handle the request. Try again."
@@ -99,4 +108,5 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(RateLimitExceeded, handle_rate_limit)
     app.register_error_handler(OperationalError, handle_database_outage)
     app.register_error_handler(PoolTimeoutError, handle_database_outage)
+    app.register_error_handler(KeyMismatchError, handle_key_mismatch)
     app.register_error_handler(Exception, handle_unexpected_error)

@@ -4,9 +4,8 @@ from typing import Literal
 
 from flask import Response
 from flask_openapi3.blueprint import APIBlueprint
-from sqlalchemy import select
 
-from repbook.database import db
+from repbook.context import get_cipher
 from repbook.responses import create_json_response
 from repbook.schemas import ApiModel
 
@@ -19,6 +18,6 @@ class Health(ApiModel):
 
 @blueprint.get("/health", responses={200: Health})
 def get_health() -> Response:
-    """Answer 200 when the database answers."""
-    db.session.execute(select(1))
+    """Answer 200 when the database answers and the encryption key matches its data."""
+    get_cipher()  # Queries the database to verify the key.
     return create_json_response(Health())

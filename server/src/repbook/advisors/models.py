@@ -7,6 +7,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from repbook.database import TABLE_OPTIONS, Base, PrimaryKey, create_key_type
 
+# The `Cipher` purpose of `encrypted_totp_secret`.
+TOTP_PURPOSE = "totp-secret"
+
 
 class Advisor(Base):
     __tablename__ = "advisors"

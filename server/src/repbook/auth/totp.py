@@ -6,12 +6,11 @@ from pyotp import TOTP
 from pyotp.exceptions import OTPVerificationError
 from sqlalchemy import insert
 
-from repbook.advisors.models import Advisor
+from repbook.advisors.models import TOTP_PURPOSE, Advisor
 from repbook.auth.models import UsedTotpStep
 from repbook.context import get_cipher
 from repbook.database import db
 
-TOTP_PURPOSE = "totp-secret"
 CLOCK_DRIFT_STEP_COUNT = 1
 
 

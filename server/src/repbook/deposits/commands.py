@@ -14,6 +14,7 @@ from repbook.clock import EASTERN, get_current_time
 from repbook.command_group import CommandGroup
 from repbook.deposits.models import DepositStatus
 from repbook.deposits.queries import get_deposit_row
+from repbook.deposits.status import change_status
 from repbook.errors import ApiError
 from repbook.export_options import add_export_options
 
@@ -61,7 +62,13 @@ def set_deposit_status(reference: str, status: str, reason: str | None) -> None:
         raise click.BadParameter(error.errors()[0]["msg"], param_hint="--reason") from error
     try:
         deposit_id = get_deposit_row(service.has_reference(reference)).id
-        deposit = service.decide_deposit(deposit_id, decision, get_current_time(), CLI_ACTOR)
+        deposit = change_status(
+            deposit_id,
+            decision.status,
+            get_current_time(),
+            actor=CLI_ACTOR,
+            reject_reason=decision.reason,
+        )
     except ApiError as error:
         raise click.ClickException(f"{reference}: {error}") from error
     click.echo(f"{deposit.reference} is now {deposit.status}.")

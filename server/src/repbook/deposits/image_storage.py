@@ -39,14 +39,16 @@ def translate_storage_errors() -> Iterator[None]:
 
 def store_pending_images(front_jpeg: bytes, back_jpeg: bytes) -> str:
     """Write both images durably and return their key."""
+    encrypted_front = get_cipher().encrypt(front_jpeg, IMAGE_PURPOSE)
+    encrypted_back = get_cipher().encrypt(back_jpeg, IMAGE_PURPOSE)
     image_key = uuid4().hex
     with translate_storage_errors():
         marker_path = _get_marker_directory() / image_key
         marker_path.parent.mkdir(parents=True, exist_ok=True)
         marker_path.touch()
         try:
-            _write_image(_get_image_path(image_key, "front"), front_jpeg)
-            _write_image(_get_image_path(image_key, "back"), back_jpeg)
+            _write_image(_get_image_path(image_key, "front"), encrypted_front)
+            _write_image(_get_image_path(image_key, "back"), encrypted_back)
             _sync_directory(_get_shard_directory(image_key))
             _sync_directory(get_settings().image_storage_directory)
         except OSError:
@@ -81,10 +83,10 @@ def read_image(image_key: str, side: Side) -> bytes:
     return get_cipher().decrypt(_get_image_path(image_key, side).read_bytes(), IMAGE_PURPOSE)
 
 
-def _write_image(path: Path, jpeg: bytes) -> None:
+def _write_image(path: Path, encrypted_image: bytes) -> None:
     path.parent.mkdir(exist_ok=True)
     with path.open("xb") as file:
-        file.write(get_cipher().encrypt(jpeg, IMAGE_PURPOSE))
+        file.write(encrypted_image)
         file.flush()
         os.fsync(file.fileno())
 
