@@ -1,4 +1,4 @@
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import { useTheme, type MD3Theme } from 'react-native-paper';
 
 import { fonts } from './fonts';
 import { darkPalette, lightPalette, type Palette } from './palettes';
@@ -6,10 +6,14 @@ import { darkPalette, lightPalette, type Palette } from './palettes';
 export type AppTheme = MD3Theme & { colors: Palette; fonts: typeof fonts };
 
 /** Assigns every MD3 role, so that none of Paper's default colors remains. */
-function createTheme(base: MD3Theme, palette: Palette, inversePalette: Palette): AppTheme {
+function createTheme(palette: Palette, inversePalette: Palette): AppTheme {
   const { surface } = palette;
   return {
-    ...base,
+    version: 3,
+    isV3: true,
+    dark: palette === darkPalette,
+    roundness: 4,
+    animation: { scale: 1 },
     fonts,
     colors: {
       ...palette,
@@ -43,8 +47,8 @@ function createTheme(base: MD3Theme, palette: Palette, inversePalette: Palette):
   };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, lightPalette, darkPalette);
-export const darkTheme = createTheme(MD3DarkTheme, darkPalette, lightPalette);
+export const lightTheme = createTheme(lightPalette, darkPalette);
+export const darkTheme = createTheme(darkPalette, lightPalette);
 
 export function useColors(): AppTheme['colors'] {
   return useTheme<AppTheme>().colors;

@@ -34,7 +34,16 @@ const VISITS = [
 const FIGURE_PATTERN = /[\d,]+\.\d\d(?![\d%.])|\d+ (?:shares|×|of \d+ filled)|(?:Buy|Sell) \d+/g;
 
 /** The firm's deposit limit and the fake API's quotes, which are not a client's figures. */
-const PUBLIC_FIGURES = ['50,000.00', '6,912.40', '190.00', '2.00', '187.25', '191.50', '188.40', '188.00'];
+const PUBLIC_FIGURES = [
+  '50,000.00',
+  '6,912.40',
+  '190.00',
+  '2.00',
+  '187.25',
+  '191.50',
+  '188.40',
+  '188.00',
+];
 
 /** Every string that is drawn or read aloud. */
 function collectText(node) {
