@@ -86,6 +86,8 @@ class TestCreate:
             ("--name", " ", "Name"),
             ("--name", "A\udcffB", "Name"),
             ("--email", "zoe", "Email"),
+            ("--email", "zoë@example.com", "Email"),
+            ("--email", "zoe,ann@example.com", "Email"),
             ("--phone", "555-0123", "Phone"),
             ("--phone", "4155550123@example.com", "Phone"),
         ],

@@ -8,6 +8,8 @@ from repbook.advisors.schemas import normalize_user_id
 from repbook.auth.passwords import MAX_PASSWORD_LENGTH
 from repbook.context import get_settings
 
+EMAIL_PATTERN = r"[A-Za-z0-9.!#$%&'*+/=?^_`{|}~-]{1,64}@[A-Za-z0-9.-]{1,189}"
+
 
 class AdvisorError(ClickException):
     """A refused change. The CLI prints the message and exits with status 1."""
@@ -27,8 +29,9 @@ def parse_display_name(text: str) -> str:
 
 
 def parse_email(text: str) -> str:
-    rule = "an address such as name@example.com"
-    return _parse_field("Email", text, r"[^@\s]{1,64}@[^@\s]{1,189}", rule)
+    """Refuse an address that Flask-Mail cannot encode, which would block all later deposit mail."""
+    rule = "an ASCII address such as name@example.com"
+    return _parse_field("Email", text, EMAIL_PATTERN, rule)
 
 
 def parse_phone(text: str) -> str:
