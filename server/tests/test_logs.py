@@ -1,12 +1,13 @@
 import json
 import logging
-from smtplib import SMTPRecipientsRefused
+from smtplib import SMTPRecipientsRefused, SMTPResponseException
 
 import pytest
 from celery import shared_task
 from pydantic import TypeAdapter
 
 from repbook.logs import create_log_formatter
+from tests.support.deposits import create_deposit, set_status
 from tests.support.factories import create_account, create_client
 from tests.support.sign_in import PASSWORD, AuthClient, create_sms_advisor
 
@@ -117,6 +118,15 @@ def test_smtp_error_is_logged_without_the_phone_number(app, mail_server, read_lo
     AuthClient(app, mail_server).submit_password()
 
     assert read_logs()[0]["event"] == "sms_delivery_failed"
+    assert find_leaks(read_logs()) == []
+
+
+def test_deposit_mail_failure_is_logged_without_the_gateway_reply(advisor, mail_server, read_logs):
+    deposit = create_deposit(advisor, create_account(create_client(advisor)))
+    mail_server.error = SMTPResponseException(421, f"Too many messages for {EMAIL}")
+
+    set_status(deposit.id, "Accepted")
+
     assert find_leaks(read_logs()) == []
 
 

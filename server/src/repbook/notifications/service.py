@@ -56,7 +56,7 @@ def mail_pending_events(now: datetime) -> None:
             logger.error("deposit_mail_refused", reference=notification.reference, code=smtp_code)
             notification.event.is_mail_pending = smtp_code < MIN_PERMANENT_SMTP_CODE
         except OSError as error:
-            logger.error("deposit_mail_failed", reference=notification.reference, error=str(error))
+            logger.error("deposit_mail_failed", reference=notification.reference, exc_info=error)
             db.session.rollback()
             return
         db.session.commit()

@@ -33,4 +33,4 @@ def enqueue_delivery() -> None:
                 connection=connection, retry=False
             )
     except (OperationalError, RedisError) as error:
-        logger.warning("deposit_delivery_deferred", error=str(error))
+        logger.warning("deposit_delivery_deferred", exc_info=error)
