@@ -49,11 +49,17 @@ def raise_planted_values():
     raise ValueError(*PLANTED_VALUES)
 
 
-def test_request_line_has_the_request_id_and_the_route_pattern(api, advisor, read_logs):
+def test_response_repeats_the_logged_request_id(api, read_logs):
     response = api.get("/clients/404")
 
     [line] = read_logs()
     assert line["request_id"] == response.headers["X-Request-ID"]
+
+
+def test_request_is_logged_by_its_route_pattern(api, advisor, read_logs):
+    api.get("/clients/404")
+
+    [line] = read_logs()
     assert (line["route"], line["status"]) == ("/clients/<int:client_id>", 404)
     assert line["advisor_id"] == advisor.id
 

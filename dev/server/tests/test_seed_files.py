@@ -46,8 +46,11 @@ def test_trading_days_skip_weekends_and_exchange_holidays():
     assert list_trading_days(TODAY)[:2] == [date(2026, 7, 6), date(2026, 7, 2)]
 
 
-def test_clients_and_prices_are_deterministic(market):
+def test_clients_are_deterministic():
     assert create_clients_by_rep_code() == create_clients_by_rep_code()
+
+
+def test_prices_are_deterministic(market):
     assert simulate_market(TODAY) == market
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from repbook.database import db
-from tests.support.check_images import create_front_image
+from tests.support.check_images import create_back_image, create_front_image
 from tests.support.deposits import build_allocation, list_stored_files, post_deposit, set_status
 from tests.support.sign_in import get_error
 
@@ -47,10 +47,18 @@ def test_same_key_with_another_amount_names_the_existing_deposit(api, account):
     assert response.json["reference"] == reference
 
 
-def test_same_key_with_another_photo_is_a_conflict(api, account):
+def test_same_key_with_another_front_photo_is_a_conflict(api, account):
     post_deposit(api, account, key="draft-1")
 
     response = post_deposit(api, account, key="draft-1", front=create_front_image(2001))
+
+    assert get_error(response) == (409, "idempotency_conflict")
+
+
+def test_same_key_with_another_back_photo_is_a_conflict(api, account):
+    post_deposit(api, account, key="draft-1", back=create_back_image(endorsement=None))
+
+    response = post_deposit(api, account, key="draft-1")
 
     assert get_error(response) == (409, "idempotency_conflict")
 

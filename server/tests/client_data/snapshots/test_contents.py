@@ -35,12 +35,17 @@ def test_page_holds_the_same_snapshots_as_the_single_account_route(api, advisor)
     assert snapshots == [get_snapshot(api, account) for account in accounts]
 
 
-def test_positions_and_balance_match_their_own_routes(api, account):
+def test_positions_match_their_own_route(api, account):
     create_position(account)
 
     snapshot = get_snapshot(api, account)
 
     assert snapshot["positions"] == api.get(f"/accounts/{account.id}/positions").json["items"]
+
+
+def test_balance_matches_its_own_route(api, account):
+    snapshot = get_snapshot(api, account)
+
     assert snapshot["balance"] == api.get(f"/accounts/{account.id}/balances").json
 
 
