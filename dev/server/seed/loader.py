@@ -1,6 +1,5 @@
 """Loads the seed data through the services that production uses."""
 
-from datetime import datetime
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -12,11 +11,8 @@ from dev.server.seed.deposits import create_deposits
 from dev.server.seed.import_files import write_import_files
 from dev.server.seed.market import simulate_market
 from repbook.advisors.service import create_advisor
-from repbook.back_office.api_keys import API_KEY_PURPOSE
-from repbook.back_office.models import ApiKey
+from repbook.back_office.api_keys import store_api_key
 from repbook.clock import get_current_time, get_eastern_date
-from repbook.context import get_cipher
-from repbook.database import db
 from repbook.imports.service import import_directory
 
 
@@ -40,11 +36,4 @@ def seed_database() -> None:
         write_import_files(Path(directory), create_clients_by_rep_code(), market)
         import_directory(Path(directory))
     create_deposits(advisors["main"].id, market.trading_days, now)
-    _store_api_key(now)
-
-
-def _store_api_key(now: datetime) -> None:
-    """Insert the row directly, since the service only issues random secrets."""
-    digest = get_cipher().compute_digest(BACK_OFFICE_API_KEY.encode(), API_KEY_PURPOSE)
-    db.session.add(ApiKey(name="development", secret_digest=digest, created_at=now))
-    db.session.commit()
+    store_api_key("development", BACK_OFFICE_API_KEY, now)

@@ -1,7 +1,7 @@
 """The audit trail as CSV."""
 
 import json
-from datetime import date, datetime, time
+from datetime import date
 from typing import IO
 
 from sqlalchemy import select
@@ -9,9 +9,9 @@ from sqlalchemy import select
 from repbook.advisors.models import Advisor
 from repbook.audit.models import AuditEvent
 from repbook.audit.service import commit_audit_event
-from repbook.clock import EASTERN
 from repbook.csv_export import write_csv
 from repbook.database import db
+from repbook.date_ranges import build_date_conditions
 
 HEADER = ("id", "occurred_at", "action", "advisor_id", "user_id", "remote_address", "details")
 BATCH_ROW_COUNT = 2000
@@ -30,16 +30,10 @@ def export_audit_events(stream: IO[str], from_date: date | None, to_date: date |
             AuditEvent.details,
         )
         .outerjoin(Advisor, Advisor.id == AuditEvent.advisor_id)
+        .where(*build_date_conditions(AuditEvent.occurred_at, from_date, to_date))
         .order_by(AuditEvent.occurred_at, AuditEvent.id)
         .execution_options(yield_per=BATCH_ROW_COUNT)
     )
-    if from_date is not None:
-        start_time = datetime.combine(from_date, time.min, EASTERN)
-        statement = statement.where(AuditEvent.occurred_at >= start_time)
-    if to_date is not None and to_date < date.max:  # The end of `date.max` overflows in UTC.
-        end_time = datetime.combine(to_date, time.max, EASTERN)
-        statement = statement.where(AuditEvent.occurred_at <= end_time)
-
     with db.session.execute(statement) as result:
         rows = ([*cells, json.dumps(details, sort_keys=True)] for *cells, details in result)
         write_csv(stream, HEADER, rows)

@@ -1,6 +1,6 @@
 """The firm-wide view of deposits, with what the back office needs to post them."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import datetime
 
 from pydantic_core import from_json
 from sqlalchemy import ColumnElement, select
@@ -14,9 +14,9 @@ from repbook.back_office.schemas import (
     BackOfficeQuery,
     DepositDecision,
 )
-from repbook.clock import EASTERN
 from repbook.context import get_cipher
 from repbook.database import db
+from repbook.date_ranges import build_date_conditions
 from repbook.deposits import schemas
 from repbook.deposits.models import MICR_PURPOSE, Deposit
 from repbook.deposits.queries import load_deposit, load_deposit_page
@@ -54,22 +54,14 @@ def has_reference(reference: str) -> ColumnElement[bool]:
 
 
 def load_page(query: BackOfficeQuery) -> BackOfficeDepositList:
-    conditions = []
+    conditions = build_date_conditions(Deposit.created_at, query.from_date, query.to_date)
     if query.status:
         conditions.append(Deposit.status == query.status)
     if query.reference is not None:
         conditions.append(has_reference(query.reference))
-    if query.from_date:
-        conditions.append(_is_submitted_since(query.from_date))
-    if query.to_date and query.to_date < date.max:
-        conditions.append(~_is_submitted_since(query.to_date + timedelta(days=1)))
     page = load_deposit_page(query, *conditions)
     deposits = _add_posting_details(page.items)
     return BackOfficeDepositList(items=deposits, next_cursor=page.next_cursor)
-
-
-def _is_submitted_since(first_date: date) -> ColumnElement[bool]:
-    return Deposit.created_at >= datetime.combine(first_date, time.min, EASTERN)
 
 
 def _add_posting_details(deposits: list[schemas.Deposit]) -> list[BackOfficeDeposit]:

@@ -13,6 +13,7 @@ from repbook.check_images.micr_fields import MicrFields, parse_micr_text
 from repbook.check_images.micr_reading import read_micr_text
 from repbook.check_images.perspective import (
     Corners,
+    convert_to_corners,
     extend_vertically,
     extract_check,
     resolve_corners,
@@ -31,6 +32,7 @@ __all__ = [
     "RejectionReason",
     "Side",
     "analyze_check_image",
+    "convert_to_corners",
     "require_different_sides",
 ]
 

@@ -9,6 +9,7 @@ from repbook.check_images.analysis import (
     ImageRejectedError,
     Side,
     analyze_check_image,
+    convert_to_corners,
     require_different_sides,
 )
 from repbook.deposits import schemas
@@ -69,5 +70,4 @@ def _convert_rejection(error: ImageRejectedError) -> ApiError:
 def _convert_corners(corners: list[schemas.CheckCorner] | None) -> Corners | None:
     if corners is None:
         return None
-    top_left, top_right, bottom_right, bottom_left = ((corner.x, corner.y) for corner in corners)
-    return top_left, top_right, bottom_right, bottom_left
+    return convert_to_corners([(corner.x, corner.y) for corner in corners])

@@ -1,20 +1,17 @@
-"""Reading and cancelling submitted deposits, and cleaning up after failed submissions."""
+"""Reading and cancelling submitted deposits."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement
 
 from repbook.audit.service import commit_audit_event
 from repbook.check_images.analysis import Side
-from repbook.database import db
 from repbook.deposits import image_storage, schemas
 from repbook.deposits.models import Deposit, DepositStatus
 from repbook.deposits.queries import get_deposit_row, load_deposit, load_deposit_page
 from repbook.deposits.status import change_status
 
 ADVISOR_ACTOR = "advisor"
-# Far longer than any submission takes, and than any clock difference between hosts.
-MIN_ORPHAN_AGE = timedelta(days=1)
 
 
 def list_deposits(advisor_id: int, query: schemas.DepositQuery) -> schemas.DepositList:
@@ -52,15 +49,6 @@ def read_deposit_image(deposit: Deposit, side: Side, actor: str) -> bytes:
         actor=actor,
     )
     return image_storage.read_image(deposit.image_key, side)
-
-
-def delete_orphan_images(now: datetime) -> None:
-    """Delete the images of submissions that stopped before their row was committed."""
-    for image_key in image_storage.list_pending_image_keys(stored_before=now - MIN_ORPHAN_AGE):
-        if db.session.scalar(select(exists().where(Deposit.image_key == image_key))):
-            image_storage.confirm_pending_images(image_key)
-        else:
-            image_storage.delete_pending_images(image_key)
 
 
 def _is_own_deposit(advisor_id: int, deposit_id: int) -> ColumnElement[bool]:
