@@ -1,4 +1,3 @@
-# mypy: allow-untyped-defs, allow-untyped-calls
 """When the development entry seeds, keeps and recreates its database."""
 
 from functools import partial

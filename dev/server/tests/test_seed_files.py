@@ -1,4 +1,3 @@
-# mypy: allow-untyped-defs, allow-untyped-calls
 """The seed's import files, checked without the ledger that wrote them."""
 
 import csv
