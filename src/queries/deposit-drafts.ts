@@ -11,7 +11,7 @@ import { findDeposit, toJpegDataUri } from '@/api/deposit-requests';
 import { useDependencies } from '@/device/dependencies';
 import { isDraftEmpty, type DepositDraft } from '@/domain/deposit-draft';
 import { areImagesExpired, IMAGE_RETENTION_MS } from '@/domain/image-retention';
-import { createDraftStore, type DraftStore } from '@/storage/draft-store';
+import { createDraftStore, type DraftListing, type DraftStore } from '@/storage/draft-store';
 import { useAdvisor } from '@/store/session';
 
 import type { DataQuery } from './data-query';
@@ -26,10 +26,18 @@ export function useDraftStore(): DraftStore {
   return useMemo(() => createDraftStore(dependencies, advisorId), [dependencies, advisorId]);
 }
 
+function useDraftListing<Data>(select: (listing: DraftListing) => Data): DataQuery<Data> {
+  const store = useDraftStore();
+  return useQuery({ queryKey: DRAFTS_QUERY_KEY, queryFn: () => store.listDrafts(), select });
+}
+
 /** The advisor's drafts on this phone, most recently changed first. */
 export function useDepositDrafts(): DataQuery<DepositDraft[]> {
-  const store = useDraftStore();
-  return useQuery({ queryKey: DRAFTS_QUERY_KEY, queryFn: () => store.listDrafts() });
+  return useDraftListing(({ drafts }) => drafts);
+}
+
+export function useUnreadableDraftIds(): DataQuery<string[]> {
+  return useDraftListing(({ unreadableDraftIds }) => unreadableDraftIds);
 }
 
 /** Stores a draft, or deletes it once it is empty. */
@@ -41,10 +49,10 @@ export function useSaveDraft(): UseMutationResult<void, Error, DepositDraft> {
       isDraftEmpty(draft) ? store.deleteDraftAndImages(draft.id) : store.saveDraft(draft),
     // This runs on every keystroke, and a refetch would decrypt every draft.
     onSuccess: (_result, draft) =>
-      queryClient.setQueryData<DepositDraft[]>(DRAFTS_QUERY_KEY, (drafts) => {
-        if (!drafts) return undefined;
-        const otherDrafts = drafts.filter(({ id }) => id !== draft.id);
-        return isDraftEmpty(draft) ? otherDrafts : [draft, ...otherDrafts];
+      queryClient.setQueryData<DraftListing>(DRAFTS_QUERY_KEY, (listing) => {
+        if (!listing) return undefined;
+        const otherDrafts = listing.drafts.filter(({ id }) => id !== draft.id);
+        return { ...listing, drafts: isDraftEmpty(draft) ? otherDrafts : [draft, ...otherDrafts] };
       }),
   });
 }

@@ -5,10 +5,16 @@ import type { DepositDraft } from '@/domain/deposit-draft';
 
 import { createTaskQueue } from './task-queue';
 
+export interface DraftListing {
+  /** Newest first. */
+  drafts: DepositDraft[];
+  /** Drafts that cannot be decrypted or parsed. They stay in storage until they are deleted. */
+  unreadableDraftIds: string[];
+}
+
 /** One advisor's drafts and check images, encrypted. docs/check-deposit.md gives the format. */
 export interface DraftStore {
-  /** Newest first. Skips a draft that cannot be read, and leaves it in storage. */
-  listDrafts(): Promise<DepositDraft[]>;
+  listDrafts(): Promise<DraftListing>;
   saveDraft(draft: DepositDraft): Promise<void>;
   /** Deletes the draft, if it still exists, and its images. */
   deleteDraftAndImages(draftId: string): Promise<void>;
@@ -36,7 +42,7 @@ function serializeOperation<Arguments extends unknown[], Result>(
 }
 
 export function createDraftStore(dependencies: Dependencies, advisorId: string): DraftStore {
-  const { cryptography, fileStore, keyValueStore, secureStore } = dependencies;
+  const { crashReporter, cryptography, fileStore, keyValueStore, secureStore } = dependencies;
   const namespace = `deposit-drafts.v1.${advisorId}`;
   const getRecordKey = (draftId: string): string => `${namespace}.${draftId}`;
   const getImageDirectory = (draftId: string): string => `${namespace}/${draftId}`;
@@ -74,11 +80,19 @@ export function createDraftStore(dependencies: Dependencies, advisorId: string):
   return {
     listDrafts: serializeOperation(async () => {
       const drafts: DepositDraft[] = [];
+      const unreadableDraftIds: string[] = [];
       for (const draftId of Object.keys(await readIndex())) {
-        const draft = await readDraft(draftId, await getEncryptionKey()).catch(() => null);
-        if (draft) drafts.push(draft);
+        const key = await getEncryptionKey();
+        try {
+          const draft = await readDraft(draftId, key);
+          if (draft) drafts.push(draft);
+        } catch (error) {
+          crashReporter.reportError(error);
+          unreadableDraftIds.push(draftId);
+        }
       }
-      return drafts.sort((first, second) => second.updatedAt - first.updatedAt);
+      drafts.sort((first, second) => second.updatedAt - first.updatedAt);
+      return { drafts, unreadableDraftIds };
     }),
 
     saveDraft: serializeOperation(async (draft) => {

@@ -1,3 +1,4 @@
+import { createFakeCrashReporter } from '@dev/fakes/crash-reporter';
 import { createFakeCryptography } from '@dev/fakes/cryptography';
 import { createMemoryDisk } from '@dev/fakes/disk';
 import { createFakeFileStore } from '@dev/fakes/file-store';
@@ -14,6 +15,7 @@ let disk, device, store;
 beforeEach(() => {
   disk = createMemoryDisk();
   device = {
+    crashReporter: createFakeCrashReporter(),
     cryptography: createFakeCryptography(),
     fileStore: createFakeFileStore(disk),
     keyValueStore: createFakeKeyValueStore(disk),
@@ -21,6 +23,10 @@ beforeEach(() => {
   };
   store = createDraftStore(device, '1');
 });
+
+async function listReadableDrafts(draftStore) {
+  return (await draftStore.listDrafts()).drafts;
+}
 
 async function readFrontImage(draftStore, { id, photos }) {
   return new TextDecoder().decode(await draftStore.readImage(id, photos.front.imageId));
@@ -36,7 +42,7 @@ test('a draft stored in format version 1 still reads', async () => {
     await device.fileStore.writeFile(path, toByteArray(base64));
   }
 
-  const [draft] = await store.listDrafts();
+  const [draft] = await listReadableDrafts(store);
 
   const photo = buildPhoto({ imageId: expect.any(String) });
   expect(draft).toEqual(
@@ -54,7 +60,7 @@ test('a new launch lists the drafts, newest first', async () => {
   const olderDraft = await storeDraft(store, { id: 'older', updatedAt: 1 });
   const newerDraft = await storeDraft(store, { id: 'newer', updatedAt: 2 });
 
-  expect(await createDraftStore(device, '1').listDrafts()).toEqual([newerDraft, olderDraft]);
+  expect(await listReadableDrafts(createDraftStore(device, '1'))).toEqual([newerDraft, olderDraft]);
 });
 
 test('neither a draft nor its images are stored in plaintext or base64', async () => {
@@ -70,16 +76,30 @@ test('a second advisor sees no draft and no image', async () => {
   const draft = await storeDraft(store);
   const otherStore = createDraftStore(device, '2');
 
-  expect(await otherStore.listDrafts()).toEqual([]);
+  expect(await listReadableDrafts(otherStore)).toEqual([]);
   await expect(readFrontImage(otherStore, draft)).rejects.toThrow();
 });
 
-test('one unreadable draft loses no other', async () => {
-  await storeDraft(store, { id: 'damaged' });
-  const intactDraft = await storeDraft(store, { id: 'intact' });
-  await device.keyValueStore.setItem('deposit-drafts.v1.1.damaged', 'AAAA');
+describe('an unreadable draft', () => {
+  beforeEach(async () => {
+    await storeDraft(store, { id: 'corrupt' });
+    await device.keyValueStore.setItem('deposit-drafts.v1.1.corrupt', 'AAAA');
+  });
 
-  expect(await store.listDrafts()).toEqual([intactDraft]);
+  test('is listed by id beside the readable drafts', async () => {
+    const intactDraft = await storeDraft(store, { id: 'intact' });
+
+    expect(await store.listDrafts()).toEqual({
+      drafts: [intactDraft],
+      unreadableDraftIds: ['corrupt'],
+    });
+  });
+
+  test('is reported as an error', async () => {
+    await store.listDrafts();
+
+    expect(device.crashReporter.reportedErrors).toHaveLength(1);
+  });
 });
 
 test('a secure store failure is reported and does not replace the key', async () => {
@@ -88,7 +108,7 @@ test('a secure store failure is reported and does not replace the key', async ()
   jest.spyOn(device.secureStore, 'getItem').mockRejectedValueOnce(new Error('Keychain is locked'));
 
   await expect(relaunchedStore.listDrafts()).rejects.toThrow('Keychain is locked');
-  expect(await relaunchedStore.listDrafts()).toEqual([draft]);
+  expect(await listReadableDrafts(relaunchedStore)).toEqual([draft]);
 });
 
 test('concurrent first saves keep every draft', async () => {
@@ -96,7 +116,7 @@ test('concurrent first saves keep every draft', async () => {
 
   await Promise.all(drafts.map((draft) => createDraftStore(device, '1').saveDraft(draft)));
 
-  expect(await store.listDrafts()).toEqual(drafts);
+  expect(await listReadableDrafts(store)).toEqual(drafts);
 });
 
 test('deleting a draft leaves nothing of it', async () => {
@@ -113,7 +133,7 @@ test('closing a draft retains its images', async () => {
 
   await store.closeDraft(draft.id);
 
-  expect(await store.listDrafts()).toEqual([]);
+  expect(await listReadableDrafts(store)).toEqual([]);
   expect(await readFrontImage(store, draft)).toBe('front pixels');
 });
 

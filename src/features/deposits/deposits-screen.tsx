@@ -19,6 +19,7 @@ import { spacing } from '@/theme/metrics';
 
 import { DepositRow } from './components/deposit-row';
 import { DraftList } from './components/draft-list';
+import { UnreadableDraftBanner } from './components/unreadable-draft-banner';
 
 function getDayHeading(deposit: Schemas['Deposit'] | undefined): string {
   return deposit ? formatDayHeading(deposit.createdAt) : '';
@@ -46,7 +47,12 @@ export function DepositsScreen(): ReactElement {
         hasFloatingButton
         onRefresh={query.refetch}
         onEndReached={query.fetchOlderPage}
-        ListHeaderComponent={drafts.length > 0 ? <DraftList drafts={drafts} /> : null}
+        ListHeaderComponent={
+          <>
+            <UnreadableDraftBanner />
+            {drafts.length > 0 && <DraftList drafts={drafts} />}
+          </>
+        }
         ListEmptyComponent={<DepositsPlaceholder query={query} />}
         ListFooterComponent={query.hasOlderPage ? <OlderPageStatus query={query} /> : null}
         renderItem={({ item, index }) => {

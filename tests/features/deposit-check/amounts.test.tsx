@@ -158,7 +158,7 @@ describe('drafts', () => {
     await resumeDraft();
     await pressButton('Discard draft');
 
-    await pressButton('Discard');
+    await pressButton('Yes, discard');
 
     await screen.findByRole('heading', { name: 'Clients' });
     expect(await readStoredDraft()).toBeUndefined();

@@ -10,7 +10,7 @@ export function openDraftStore() {
 }
 
 export async function readStoredDraft() {
-  return (await openDraftStore().listDrafts())[0];
+  return (await openDraftStore().listDrafts()).drafts[0];
 }
 
 export async function listFiles(directory) {

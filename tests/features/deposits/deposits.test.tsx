@@ -14,8 +14,8 @@ function respondWithDeposit(deposit) {
   api.respond('GET /deposits/{deposit_id}', deposit);
 }
 
-function saveDraft() {
-  const draft = createDraft('draft-1', { checkAmountText: '1200' });
+function saveDraft(fields = {}) {
+  const draft = createDraft('draft-1', { checkAmountText: '1200', ...fields });
   return createDraftStore(device, advisor.id).saveDraft(draft);
 }
 
@@ -61,12 +61,21 @@ describe('the list', () => {
     expect(await screen.findByText('$1,200.00')).toBeOnTheScreen();
   });
 
+  test('warns before it discards a draft that was sent', async () => {
+    await saveDraft({ isOutcomeUnknown: true });
+    await launchSignedIn('/deposits');
+
+    await pressButton('Discard draft: New deposit');
+
+    expect(await screen.findByText(/may have reached your firm/)).toBeOnTheScreen();
+  });
+
   test('discards a draft after confirmation', async () => {
     await saveDraft();
     await launchSignedIn('/deposits');
 
     await pressButton('Discard draft: New deposit');
-    await pressButton('Discard draft');
+    await pressButton('Yes, discard');
 
     await waitFor(() => expect(screen.queryByText('$1,200.00')).toBeNull());
   });
@@ -185,4 +194,27 @@ test('pressing an alert opens Deposits', async () => {
   await act(device.notifications.pressNotification);
 
   expect(await screen.findByRole('heading', { name: 'Deposits' })).toBeOnTheScreen();
+});
+
+describe('an unreadable draft', () => {
+  const recordKey = `deposit-drafts.v1.${advisor.id}.draft-1`;
+
+  beforeEach(async () => {
+    await saveDraft();
+    await device.keyValueStore.setItem(recordKey, 'AAAA');
+    await launchSignedIn('/deposits');
+  });
+
+  test('is shown as an alert', async () => {
+    expect(await screen.findByRole('alert')).toHaveTextContent(/1 draft can’t be opened/);
+  });
+
+  test('can be discarded', async () => {
+    await pressButton('Discard');
+
+    await pressButton('Yes, discard');
+
+    await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+    expect(await device.keyValueStore.getItem(recordKey)).toBeNull();
+  });
 });

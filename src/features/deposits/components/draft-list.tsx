@@ -2,9 +2,9 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DiscardDraftSheet } from '@/components/discard-draft-sheet';
 import { AmountText } from '@/components/ui/amount-text';
 import { Banner } from '@/components/ui/banner';
-import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { GroupHeading } from '@/components/ui/headings';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -18,32 +18,25 @@ import { sizes, spacing } from '@/theme/metrics';
 
 export function DraftList({ drafts }: { drafts: readonly DepositDraft[] }): ReactElement {
   const discard = useDiscardDraft();
-  const [draftIdToDiscard, setDraftIdToDiscard] = useState<string | null>(null);
+  const [draftToDiscard, setDraftToDiscard] = useState<DepositDraft | null>(null);
   return (
     <View>
       <GroupHeading title="Drafts on this phone" />
       <View style={styles.content}>
         <ListGroup>
           {drafts.map((draft) => (
-            <DraftRow
-              key={draft.id}
-              draft={draft}
-              onDiscard={() => setDraftIdToDiscard(draft.id)}
-            />
+            <DraftRow key={draft.id} draft={draft} onDiscard={() => setDraftToDiscard(draft)} />
           ))}
         </ListGroup>
         {discard.isError && (
           <Banner tone="error" message="Couldn’t discard the draft. Try again." />
         )}
       </View>
-      {draftIdToDiscard !== null && (
-        <ConfirmationSheet
-          title="Discard this draft?"
-          message="Its amounts and photos will be deleted from this phone."
-          confirmLabel="Discard draft"
-          dismissLabel="Keep draft"
-          onConfirm={() => discard.mutate(draftIdToDiscard)}
-          onDismiss={() => setDraftIdToDiscard(null)}
+      {draftToDiscard !== null && (
+        <DiscardDraftSheet
+          isOutcomeUnknown={draftToDiscard.isOutcomeUnknown}
+          onConfirm={() => discard.mutate(draftToDiscard.id)}
+          onDismiss={() => setDraftToDiscard(null)}
         />
       )}
     </View>
