@@ -2,7 +2,8 @@ import { useRouter } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureText, MainAmountText } from '@/components/ui/amount-text';
+import { AllocationList } from '@/components/allocation-list';
+import { MainAmountText } from '@/components/ui/amount-text';
 import { Banner, useAnnouncement } from '@/components/ui/banner';
 import { ActionButton } from '@/components/ui/buttons';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -16,7 +17,6 @@ import { parseCents } from '@/domain/money';
 import type { Receipt } from '@/queries/deposit-submission';
 import { spacing } from '@/theme/metrics';
 
-import { AllocationList } from '../components/allocation-list';
 import { useLeaveFlow } from '../hooks/use-leave-flow';
 import { formatProcessingDate } from '../labels';
 
@@ -62,17 +62,16 @@ export function ConfirmationStep({ receipt }: { receipt: Receipt }): ReactElemen
         <ListGroup>
           <DetailRow
             label="Reference"
-            value={<FigureText selectable>{deposit.reference}</FigureText>}
+            value={
+              <Text variant="titleMedium" selectable>
+                {deposit.reference}
+              </Text>
+            }
           />
           {deposit.checkNumber && <DetailRow label="Check number" value={deposit.checkNumber} />}
           <DetailRow label="Processing date" value={formatProcessingDate(deposit.processingDate)} />
         </ListGroup>
-        <AllocationList
-          allocations={deposit.allocations.map((allocation) => ({
-            ...allocation,
-            cents: parseCents(allocation.amount),
-          }))}
-        />
+        <AllocationList allocations={deposit.allocations} isAlwaysVisible />
       </ScreenScrollView>
     </ScreenLayout>
   );

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AllocationList } from '@/components/allocation-list';
 import { MainAmountText } from '@/components/ui/amount-text';
 import { Banner } from '@/components/ui/banner';
 import { LinkButton } from '@/components/ui/buttons';
@@ -23,7 +24,6 @@ import { useDepositSchedule } from '@/queries/deposit-schedule';
 import type { DepositSubmission } from '@/queries/deposit-submission';
 import { useAdvisor } from '@/store/session';
 
-import { AllocationList } from '../components/allocation-list';
 import { CheckNumberSheet } from '../components/check-number-sheet';
 import { CheckPhotos } from '../components/check-photos';
 import { SaveFailureBanner } from '../components/save-failure-banner';
@@ -85,12 +85,7 @@ export function ReviewStep({ editor, ...footerProps }: ReviewStepProps): ReactEl
           title="Deposit to"
           accessory={<LinkButton label="Edit" disabled={isPending} onPress={onEdit} />}
         >
-          <AllocationList
-            allocations={draft.allocations.map((allocation) => ({
-              ...allocation,
-              cents: parseTypedAmount(allocation.amountText),
-            }))}
-          />
+          <AllocationList allocations={draft.allocations} isAlwaysVisible />
         </Section>
         <ListGroup>
           <Touchable disabled={isPending} onPress={() => setIsEditingCheckNumber(true)}>

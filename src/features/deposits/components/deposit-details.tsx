@@ -2,16 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { RegistrationTile } from '@/components/registration-tile';
-import { AmountText, MainAmountText, useFreeTextMask } from '@/components/ui/amount-text';
+import { AllocationList } from '@/components/allocation-list';
+import { MainAmountText, useFreeTextMask } from '@/components/ui/amount-text';
 import { Banner } from '@/components/ui/banner';
 import { Overline, Section } from '@/components/ui/headings';
 import { ListGroup } from '@/components/ui/list-group';
-import { DetailRow, ListRow } from '@/components/ui/list-row';
-import { SecondaryText } from '@/components/ui/text';
-import { formatAccountName } from '@/domain/accounts';
+import { DetailRow } from '@/components/ui/list-row';
 import { formatDate } from '@/domain/dates';
-import { formatContribution } from '@/domain/deposits';
 import { parseCents } from '@/domain/money';
 import { spacing } from '@/theme/metrics';
 
@@ -39,21 +36,7 @@ export function DepositDetails({ deposit }: { deposit: Schemas['Deposit'] }): Re
       <CheckImages deposit={deposit} />
       <StatusTimeline deposit={deposit} />
       <Section title="Deposit to">
-        <ListGroup>
-          {deposit.allocations.map((allocation) => (
-            <ListRow
-              key={allocation.accountId}
-              leading={<RegistrationTile registration={allocation.registration} />}
-              title={formatAccountName(allocation)}
-              subtitle={allocation.clientName}
-              values={<AmountText cents={parseCents(allocation.amount)} />}
-            >
-              {allocation.contributionType && (
-                <SecondaryText>{formatContribution(allocation)}</SecondaryText>
-              )}
-            </ListRow>
-          ))}
-        </ListGroup>
+        <AllocationList allocations={deposit.allocations} />
       </Section>
       <ListGroup>
         <DetailRow label="Reference" value={deposit.reference} />
