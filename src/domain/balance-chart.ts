@@ -2,11 +2,15 @@ import { area, line } from 'd3-shape';
 
 import type { Schemas } from '@/api/types';
 
+import { shiftDate } from './date-ranges';
+import { formatShortDate } from './dates';
 import { asCents, parseCents, type Cents } from './money';
 import { computePercent } from './numbers';
 
 /** Keeps the line's stroke inside the plot. */
-export const PLOT_INSET = 2;
+const PLOT_INSET = 2;
+/** A range can start on a three-day weekend, which has no close. */
+const MAX_CLOSED_DAY_COUNT = 3;
 
 export interface ChartPoint {
   date: string;
@@ -14,7 +18,8 @@ export interface ChartPoint {
 }
 
 export interface BalanceSeries {
-  range: Schemas['HistoryRange'];
+  /** "1Y", or "since Jan 6" when the closes start later than the range. */
+  periodLabel: string;
   /** Daily closes, oldest first. */
   points: ChartPoint[];
   netReturnPercent: number | null;
@@ -26,11 +31,14 @@ export function selectSeries(
 ): BalanceSeries {
   const summary = ranges.find((candidate) => candidate.range === range);
   if (!summary) throw new RangeError(`ranges has no entry for "${range}"`);
+  const points = history
+    .filter(({ date }) => date >= summary.startDate)
+    .map(({ date, value }) => ({ date, value: parseCents(value) }));
+  const firstDate = points[0]?.date ?? summary.startDate;
+  const isPartial = firstDate > shiftDate(summary.startDate, MAX_CLOSED_DAY_COUNT);
   return {
-    range,
-    points: history
-      .filter(({ date }) => date >= summary.startDate)
-      .map(({ date, value }) => ({ date, value: parseCents(value) })),
+    periodLabel: isPartial ? `since ${formatShortDate(firstDate)}` : range,
+    points,
     netReturnPercent: summary.netReturnPct === null ? null : Number(summary.netReturnPct),
   };
 }

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 
-import { computeChange, computeChartGeometry, findNearestIndex } from '@/domain/balance-chart';
+import {
+  computeChange,
+  computeChartGeometry,
+  findNearestIndex,
+  selectSeries,
+} from '@/domain/balance-chart';
 import { asCents } from '@/domain/money';
 
 // With the inset of 2, coordinates run from 2 to 102.
@@ -9,6 +14,18 @@ const size = { width: 104, height: 104 };
 function buildPoints(...values) {
   return values.map((value, index) => ({ date: `2026-03-0${index + 1}`, value: asCents(value) }));
 }
+
+test.each([
+  ['2025-01-21', '1Y'],
+  ['2025-01-22', 'since Jan 22, 2025'],
+])('a range from Saturday 2025-01-18 with a first close on %s is "%s"', (date, expected) => {
+  const snapshot = {
+    history: [{ date, value: '100.00' }],
+    ranges: [{ range: '1Y', startDate: '2025-01-18', netReturnPct: null }],
+  };
+
+  expect(selectSeries(snapshot, '1Y').periodLabel).toBe(expected);
+});
 
 describe('computeChange', () => {
   test('is (last − first) / first × 100', () => {

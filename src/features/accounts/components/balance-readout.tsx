@@ -69,7 +69,7 @@ export function BalanceReadout({
           <View style={styles.row}>
             <SecondaryText style={styles.shrink}>
               <PercentChangeText variant="labelMedium" percent={series.netReturnPercent} />
-              {` return net of deposits, ${series.range}`}
+              {` return net of deposits, ${series.periodLabel}`}
             </SecondaryText>
             <Icon name="information-outline" size={16} color="primary" />
           </View>
