@@ -41,7 +41,7 @@ test('Deposit check', async ({ page }) => {
   ]);
   await getButton(page, 'Review').click();
   await captureWhenShown(page, 'Allocations must total', 'mismatch');
-  await page.getByLabel(/Amount for .* 4821/).fill('500');
+  await page.getByLabel(/Amount for .*4821/).fill('500');
   await chooseContribution(page);
   await captureState(page, 'deposit-check-amounts', { isContent: true });
   await getButton(page, /Contribution for/).click();

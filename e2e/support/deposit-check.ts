@@ -23,7 +23,7 @@ export async function allocateCheck(page: Page, allocations) {
     await getButton(page, 'Done').click();
   }
   for (const [numberLast4, amount] of allocations) {
-    await page.getByLabel(new RegExp(`Amount for .* ${numberLast4}`)).fill(amount);
+    await page.getByLabel(new RegExp(`Amount for .*${numberLast4}`)).fill(amount);
   }
 }
 

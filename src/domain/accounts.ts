@@ -14,9 +14,9 @@ export const RESTRICTION_LABELS: Record<Exclude<Schemas['RestrictionType'], 'Non
   Frozen: 'Frozen',
 };
 
-/** "•••• 4821" */
+/** "•••• 4821", with a no-break space. */
 export function formatMaskedNumber(numberLast4: string): string {
-  return `•••• ${numberLast4}`;
+  return `••••\u00A0${numberLast4}`;
 }
 
 /** "Roth IRA •••• 4821" */

@@ -57,7 +57,7 @@ describe('Positions', () => {
     await launchAccount({ positions: [buildPosition({ price: '62.5', marketValue: '2500.00' })] });
 
     expect(screen.getByRole('button', { name: /AAPL/ })).toHaveTextContent(
-      ['AAPL', 'Apple Inc.', '40 × $62.50', '$2,500.00', '+$100.00', '25.0% of account'].join(''),
+      ['AAPL', '$2,500.00', 'Apple Inc.', '+$100.00', '40 × $62.50', '25.0% of account'].join(''),
     );
   });
 
