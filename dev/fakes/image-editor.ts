@@ -23,9 +23,9 @@ function encodeSchematicCheck(): Uint8Array {
 export function createFakeImageEditor(): ImageEditor {
   let jpeg: Uint8Array | undefined;
   return {
-    async editImage(_uri, { region = THUMBNAIL_SIZE, width }) {
+    async editImage(_uri, { size }) {
       jpeg ??= encodeSchematicCheck();
-      return { jpeg, width, height: Math.round((width * region.height) / region.width) };
+      return { jpeg, ...size };
     },
   };
 }

@@ -30,10 +30,10 @@ function rotateImage(image: ImageBitmap, degrees: number): OffscreenCanvas {
 
 export function createCanvasImageEditor(): ImageEditor {
   return {
-    async editImage(uri, { rotationDegrees = 0, region, width }) {
+    async editImage(uri, { rotationDegrees = 0, region, size }) {
+      const { width, height } = size;
       const rotated = rotateImage(await createImageBitmap(await fetchBlob(uri)), rotationDegrees);
       const scale = width / (region ?? rotated).width;
-      const height = Math.round((region ?? rotated).height * scale);
       const canvas = new OffscreenCanvas(width, height);
       const context = canvas.getContext('2d')!;
       context.imageSmoothingQuality = 'high';

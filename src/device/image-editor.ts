@@ -6,7 +6,8 @@ export interface ImageEdits {
   rotationDegrees?: number;
   /** Whole pixels inside the rotated image. */
   region?: Rectangle;
-  width: number;
+  /** Whole pixels: for a fractional height iOS adds a translucent row, which looks like an edge. */
+  size: Size;
 }
 
 export interface EditedImage extends Size {

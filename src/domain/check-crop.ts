@@ -40,6 +40,11 @@ export function translateCorners(corners: Corners, offset: Point): Corners {
   return mapCorners(corners, ({ x, y }) => ({ x: x + offset.x, y: y + offset.y }));
 }
 
+/** Scales `size` to `width`, with a height in whole pixels. */
+export function scaleToWidth(size: Size, width: number): Size {
+  return { width, height: Math.round((size.height * width) / size.width) };
+}
+
 function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
@@ -172,8 +177,8 @@ export function layOutPhoto(crop: CheckCrop, viewport: Size): PhotoLayout {
 export interface UploadPlan {
   /** The part of the rotated photo to keep. */
   region: Rectangle;
-  /** The width to resize `region` to. A photo is never enlarged. */
-  width: number;
+  /** The size to resize `region` to. A photo is never enlarged. */
+  size: Size;
   /** In pixels of the resized region. */
   corners: Corners;
 }
@@ -185,5 +190,9 @@ export function planUpload(crop: CheckCrop): UploadPlan {
   const minWidth = Math.floor(region.width * minScale) + 1;
   const width = Math.min(region.width, Math.max(UPLOAD_WIDTH, minWidth));
   const regionCorners = translateCorners(crop.corners, { x: -region.originX, y: -region.originY });
-  return { region, width, corners: scaleCorners(regionCorners, width / region.width) };
+  return {
+    region,
+    size: scaleToWidth(region, width),
+    corners: scaleCorners(regionCorners, width / region.width),
+  };
 }

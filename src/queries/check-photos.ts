@@ -7,7 +7,13 @@ import type { Schemas } from '@/api/types';
 import type { Photo } from '@/device/camera';
 import { useDependencies } from '@/device/dependencies';
 import type { EditedImage, ImageEditor } from '@/device/image-editor';
-import { findCropProblem, planUpload, scaleCorners, type CheckCrop } from '@/domain/check-crop';
+import {
+  findCropProblem,
+  planUpload,
+  scaleCorners,
+  scaleToWidth,
+  type CheckCrop,
+} from '@/domain/check-crop';
 import {
   detectCheckCornersInJpeg,
   DETECTION_THUMBNAIL_WIDTH,
@@ -30,7 +36,8 @@ export async function detectCorners(
   imageEditor: ImageEditor,
   photo: Photo,
 ): Promise<Corners | null> {
-  const thumbnail = await imageEditor.editImage(photo.uri, { width: DETECTION_THUMBNAIL_WIDTH });
+  const size = scaleToWidth(photo, DETECTION_THUMBNAIL_WIDTH);
+  const thumbnail = await imageEditor.editImage(photo.uri, { size });
   const corners = detectCheckCornersInJpeg(thumbnail.jpeg);
   return corners && scaleCorners(corners, photo.width / thumbnail.width);
 }

@@ -49,13 +49,18 @@ beforeEach(() => mockEntries.clear());
 
 describe('camera', () => {
   const { Viewfinder } = createNativeCamera();
+  const getCameraView = () => screen.getByLabelText('Camera view for the front of the check');
 
-  test('the viewfinder passes the torch on and leaves autofocus continuous', async () => {
+  test('the viewfinder turns the torch on', async () => {
     await render(<Viewfinder ref={createRef()} side="front" isTorchOn />);
 
-    const cameraView = screen.getByLabelText('Camera view for the front of the check');
-    expect(cameraView).toHaveProp('enableTorch', true);
-    expect(cameraView).not.toHaveProp('autofocus');
+    expect(getCameraView()).toHaveProp('enableTorch', true);
+  });
+
+  test('the viewfinder leaves autofocus continuous', async () => {
+    await render(<Viewfinder ref={createRef()} side="front" />);
+
+    expect(getCameraView()).not.toHaveProp('autofocus');
   });
 
   test('a photo is taken without the options that skip rotation', async () => {
@@ -70,6 +75,7 @@ describe('camera', () => {
 
 describe('image editor', () => {
   const region = { originX: 10, originY: 20, width: 2400, height: 1200 };
+  const size = { width: 1920, height: 960 };
   let operations;
 
   beforeEach(() => {
@@ -91,17 +97,28 @@ describe('image editor', () => {
   });
 
   test('it rotates, then crops, then resizes', async () => {
-    const edits = { rotationDegrees: 90, region, width: 1920 };
+    const edits = { rotationDegrees: 90, region, size };
 
     await createNativeImageEditor().editImage('photo.jpg', edits);
 
-    expect(operations).toEqual([{ degrees: 90 }, region, { width: 1920 }]);
+    expect(operations).toEqual([{ degrees: 90 }, region, size]);
   });
 
-  test('it returns the bytes and leaves no file', async () => {
-    const image = await createNativeImageEditor().editImage('photo.jpg', { width: 1920 });
+  test('it reduces a thumbnail by halves', async () => {
+    await createNativeImageEditor().editImage('photo.jpg', { size: { width: 128, height: 171 } });
 
-    expect(image).toEqual({ jpeg: Uint8Array.of(1), width: 1920, height: 960 });
+    expect(operations.map(({ width }) => width)).toEqual([1024, 512, 256, 128]);
+  });
+
+  test('it returns the bytes with their size', async () => {
+    const image = await createNativeImageEditor().editImage('photo.jpg', { size });
+
+    expect(image).toEqual({ jpeg: Uint8Array.of(1), ...size });
+  });
+
+  test('it leaves no unencrypted file', async () => {
+    await createNativeImageEditor().editImage('photo.jpg', { size });
+
     expect(mockEntries.size).toBe(0);
   });
 });

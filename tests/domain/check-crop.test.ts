@@ -75,14 +75,14 @@ test('the photo moves to keep a check near its edge in view', () => {
 test('the upload is the padded check at 1920 px', () => {
   expect(planUpload(crop)).toMatchObject({
     region: { originX: 180, originY: 1280, width: 2640, height: 1340 },
-    width: 1920,
+    size: { width: 1920, height: 975 },
   });
 });
 
 test('a small photo is not enlarged', () => {
   const smallCrop = createCrop({ width: 1300, height: 700 }, buildCorners(20, 50, 1280, 630));
 
-  expect(planUpload(smallCrop).width).toBe(1300);
+  expect(planUpload(smallCrop).size.width).toBe(1300);
 });
 
 test('a strongly skewed check is not scaled below 1200 px', () => {

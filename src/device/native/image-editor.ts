@@ -4,6 +4,11 @@ import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipula
 import type { EditedImage, ImageEditor } from '../image-editor';
 
 const JPEG_QUALITY = 0.85;
+/**
+ * Android resizes bilinearly, which skips most pixels in one large reduction and turns a desk's
+ * texture into noise. Halving through these widths averages the pixels instead.
+ */
+const INTERMEDIATE_WIDTHS = [1024, 512, 256];
 
 /** The library encodes only to an unencrypted file, so that file is deleted once it is read. */
 async function encodeJpeg(image: ImageRef): Promise<EditedImage> {
@@ -17,11 +22,14 @@ async function encodeJpeg(image: ImageRef): Promise<EditedImage> {
 
 export function createNativeImageEditor(): ImageEditor {
   return {
-    async editImage(uri, { rotationDegrees, region, width }) {
+    async editImage(uri, { rotationDegrees, region, size }) {
       const context = ImageManipulator.manipulate(uri);
       if (rotationDegrees) context.rotate(rotationDegrees);
       if (region) context.crop(region);
-      context.resize({ width });
+      for (const width of INTERMEDIATE_WIDTHS) {
+        if (width > size.width) context.resize({ width });
+      }
+      context.resize(size);
       try {
         return await encodeJpeg(await context.renderAsync());
       } finally {
