@@ -32,6 +32,14 @@ describe('amounts', () => {
     expect(screen.getByLabelText('Check amount')).toHaveDisplayValue('$1,250.50');
   });
 
+  test('a focused amount is not selected again during typing', async () => {
+    await resumeDraft();
+
+    await fireEvent(screen.getByLabelText('Check amount'), 'focus');
+
+    expect(screen.getByLabelText('Check amount')).toHaveProp('selectTextOnFocus', false);
+  });
+
   test('the unallocated amount is shown', async () => {
     await resumeDraft({ allocations: shortAllocations });
 

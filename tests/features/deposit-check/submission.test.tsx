@@ -10,6 +10,7 @@ import {
   pressButton,
   readStoredDraft,
   resumeDraft,
+  typeText,
 } from './support';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -36,6 +37,16 @@ describe('review', () => {
 
     expect(await screen.findByText('Tue, Mar 3')).toBeOnTheScreen();
     expect(screen.getByText('4:00 PM ET')).toBeOnTheScreen();
+  });
+
+  test('a check number can be added', async () => {
+    await openReview();
+    await pressButton('Add check number');
+
+    await typeText(/Number in the top right/, '1043');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'Edit check number 1043' })).toBeOnTheScreen();
   });
 
   test('warns when the check spans clients', async () => {

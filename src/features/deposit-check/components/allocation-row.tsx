@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { useIsSingleColumn } from '@/components/ui/list-row';
-import { SecondaryText, Text } from '@/components/ui/text';
+import { MAX_FONT_SCALE, SecondaryText, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { formatAccountName } from '@/domain/accounts';
 import type { DraftAllocation } from '@/domain/deposit-draft';
@@ -17,7 +17,15 @@ import { AmountInput } from './amount-input';
 import { ContributionField } from './contribution-field';
 import { FieldError } from './field-error';
 
-const INPUT_WIDTH = 108;
+const MIN_CHARACTER_COUNT = '50,000.00'.length;
+/** The mean advance of a typed amount's characters, as a fraction of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.62;
+
+function computeInputWidth(amountText: string, fontScale: number): number {
+  const fontSize = fonts.bodyLarge.fontSize * Math.min(fontScale, MAX_FONT_SCALE);
+  const characterCount = Math.max(MIN_CHARACTER_COUNT, amountText.length);
+  return characterCount * CHARACTER_WIDTH_RATIO * fontSize + 2 * spacing.md;
+}
 
 interface AllocationRowProps {
   allocation: DraftAllocation;
@@ -36,6 +44,7 @@ export function AllocationRow({
 }: AllocationRowProps): ReactElement {
   const colors = useColors();
   const isSingleColumn = useIsSingleColumn();
+  const inputWidth = computeInputWidth(allocation.amountText, useWindowDimensions().fontScale);
   const [isFocused, setIsFocused] = useState(false);
   const accountName = formatAccountName(allocation);
   const validBorderColor = isFocused ? colors.primary : colors.outlineVariant;
@@ -53,10 +62,9 @@ export function AllocationRow({
             aria-label={`Amount for ${accountName}`}
             value={allocation.amountText}
             onChangeText={(amountText) => onChange({ amountText })}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
-            maxFontSizeMultiplier={isSingleColumn ? 2 : 1.1}
-            style={[styles.input, !isSingleColumn && { width: INPUT_WIDTH }, { borderColor }]}
+            isFocused={isFocused}
+            onFocusChange={setIsFocused}
+            style={[styles.input, !isSingleColumn && { width: inputWidth }, { borderColor }]}
           />
         </View>
         <Touchable aria-label={`Remove ${accountName}`} onPress={onRemove} style={styles.remove}>

@@ -6,9 +6,11 @@ import { formatTypedAmount, parseTypedAmount } from '@/domain/typed-amount';
 
 const MAX_LENGTH = 16;
 
-interface AmountInputProps extends TextInputProps {
+interface AmountInputProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   value: string;
   onChangeText: (text: string) => void;
+  isFocused: boolean;
+  onFocusChange: (isFocused: boolean) => void;
   /** Shown before the amount. It is never part of `value`. */
   currencySymbol?: '$' | '';
 }
@@ -17,7 +19,8 @@ interface AmountInputProps extends TextInputProps {
 export function AmountInput({
   value,
   onChangeText,
-  onBlur,
+  isFocused,
+  onFocusChange,
   currencySymbol = '',
   style,
   ...props
@@ -29,14 +32,16 @@ export function AmountInput({
       inputMode="decimal"
       returnKeyType="done"
       autoComplete="off"
-      selectTextOnFocus
+      // While this is set, Android selects the text again at the next layout, even during typing.
+      selectTextOnFocus={!isFocused}
       maxLength={MAX_LENGTH}
       placeholder={`${currencySymbol}0.00`}
       value={value && `${currencySymbol}${value}`}
       onChangeText={(text) => onChangeText(text.replaceAll('$', ''))}
-      onBlur={(event) => {
+      onFocus={() => onFocusChange(true)}
+      onBlur={() => {
         if (formattedValue !== value) onChangeText(formattedValue);
-        onBlur?.(event);
+        onFocusChange(false);
       }}
       style={[styles.input, style]}
       {...props}

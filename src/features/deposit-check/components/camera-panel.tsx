@@ -84,7 +84,7 @@ function LiveCamera({
   }
 
   return (
-    <View style={styles.panel}>
+    <>
       <View style={[styles.viewfinder, { backgroundColor: colors.surface }]}>
         <camera.Viewfinder
           ref={viewfinderRef}
@@ -124,7 +124,7 @@ function LiveCamera({
           onPress={() => setIsTorchOn(!isTorchOn)}
         />
       </View>
-    </View>
+    </>
   );
 }
 
@@ -151,9 +151,14 @@ function CaptureInstructions({ side }: { side: CheckSide }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, gap: spacing.md, paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
-  viewfinder: { flex: 1, overflow: 'hidden', borderRadius: radii.card },
-  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
+  // iOS crops the photo to the viewfinder, so it must be taller than the guide frame.
+  viewfinder: { flex: 1, minHeight: 200, overflow: 'hidden', borderRadius: radii.card },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    marginTop: spacing.xs,
+  },
   spacer: { width: sizes.touchTarget },
   shutter: {
     width: SHUTTER_SIZE,

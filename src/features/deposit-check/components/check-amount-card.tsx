@@ -39,8 +39,8 @@ export function CheckAmountCard({
         currencySymbol="$"
         maxFontSizeMultiplier={1.25}
         placeholderTextColor={colors.outline}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        isFocused={isFocused}
+        onFocusChange={setIsFocused}
         style={styles.input}
         {...inputProps}
       />

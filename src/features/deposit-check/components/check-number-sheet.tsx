@@ -42,7 +42,6 @@ function CheckNumberForm({ checkNumber, onSave, onDismiss }: CheckNumberSheetPro
         inputMode="numeric"
         returnKeyType="done"
         autoComplete="off"
-        selectTextOnFocus
         value={field.value}
         errorMessage={fieldState.error?.message}
         onChangeText={field.onChange}

@@ -51,7 +51,7 @@ export function ContributionField({
         style={styles.target}
       >
         <View style={[styles.chip, { backgroundColor: useColors().primaryContainer }]}>
-          <Text variant="labelMedium" color="primary">
+          <Text variant="labelMedium" color="primary" style={styles.label}>
             {label}
           </Text>
           <Icon name="chevron-down" size={16} color="primary" />
@@ -88,4 +88,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
+  label: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { ActionButton } from '@/components/ui/buttons';
@@ -8,7 +8,7 @@ import { SecondaryText } from '@/components/ui/text';
 import { createCrop, findCropProblem, rotateCrop } from '@/domain/check-crop';
 import type { CheckSide } from '@/domain/deposit-draft';
 import { usePreparedPhoto, type PreparedPhoto } from '@/queries/check-photos';
-import { sizes, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 import type { DraftEditor } from '../hooks/use-draft-editor';
 import type { CapturedPhoto } from './camera-panel';
@@ -43,8 +43,7 @@ export function CropPanel({
   });
 
   return (
-    // It scrolls only when large text leaves the photo too little room.
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.panel}>
+    <>
       <CropEditor photo={photo} crop={crop} onChange={setCrop} />
       <SecondaryText align="center">
         {detectedCorners
@@ -91,17 +90,11 @@ export function CropPanel({
           onDismiss={() => setIsEditingCheckNumber(false)}
         />
       )}
-    </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    flexGrow: 1,
-    gap: spacing.sm,
-    paddingHorizontal: sizes.gutter,
-    paddingBottom: spacing.sm,
-  },
   secondaryActions: { flexDirection: 'row', marginVertical: -spacing.xs },
   secondaryAction: { flex: 1 },
 });

@@ -1,10 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
+import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { useDependencies } from '@/device/dependencies';
 import { CHECK_SIDE_LABELS, type CheckSide } from '@/domain/deposit-draft';
+import { spacing } from '@/theme/metrics';
 import { darkTheme } from '@/theme/themes';
 
 import { CameraPanel, type CapturedPhoto } from '../components/camera-panel';
@@ -38,18 +41,25 @@ export function CaptureStep({ side, editor, onBack, onSaved }: CaptureStepProps)
         stepNumber={2}
         onBack={capturedPhoto ? retakePhoto : onBack}
       >
-        {capturedPhoto ? (
-          <CropPanel
-            side={side}
-            capturedPhoto={capturedPhoto}
-            editor={editor}
-            onRetake={retakePhoto}
-            onSaved={onSaved}
-          />
-        ) : (
-          <CameraPanel side={side} onCapture={setCapturedPhoto} />
-        )}
+        {/* It scrolls only when large text leaves the photo too little room. */}
+        <ScreenScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {capturedPhoto ? (
+            <CropPanel
+              side={side}
+              capturedPhoto={capturedPhoto}
+              editor={editor}
+              onRetake={retakePhoto}
+              onSaved={onSaved}
+            />
+          ) : (
+            <CameraPanel side={side} onCapture={setCapturedPhoto} />
+          )}
+        </ScreenScrollView>
       </StepLayout>
     </ThemeProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingBottom: spacing.sm },
+});

@@ -3,34 +3,28 @@ import { View } from 'react-native';
 
 import { AllocationList } from '@/components/allocation-list';
 import { MainAmountText } from '@/components/ui/amount-text';
-import { Banner } from '@/components/ui/banner';
 import { LinkButton } from '@/components/ui/buttons';
 import { Overline, Section } from '@/components/ui/headings';
 import { ListGroup } from '@/components/ui/list-group';
 import { DetailRow } from '@/components/ui/list-row';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { useDependencies } from '@/device/dependencies';
-import {
-  CHECK_SIDES,
-  getClientNames,
-  type CheckSide,
-  type DepositDraft,
-} from '@/domain/deposit-draft';
+import type { CheckSide } from '@/domain/deposit-draft';
 import { parseTypedAmount } from '@/domain/typed-amount';
 import { useClients } from '@/queries/clients';
 import { useDepositSchedule } from '@/queries/deposit-schedule';
 import type { DepositSubmission } from '@/queries/deposit-submission';
 import { useAdvisor } from '@/store/session';
 
+import { CheckNumberRow } from '../components/check-number-row';
 import { CheckNumberSheet } from '../components/check-number-sheet';
 import { CheckPhotos } from '../components/check-photos';
+import { DraftWarnings } from '../components/draft-warnings';
 import { SaveFailureBanner } from '../components/save-failure-banner';
 import { StepLayout } from '../components/step-layout';
 import { SubmissionFooter } from '../components/submission-footer';
 import type { DraftEditor } from '../hooks/use-draft-editor';
-import { describeWarning, formatCutoffTime, formatProcessingDate } from '../labels';
+import { formatCutoffTime, formatProcessingDate } from '../labels';
 
 interface ReviewStepProps {
   editor: DraftEditor;
@@ -88,16 +82,11 @@ export function ReviewStep({ editor, ...footerProps }: ReviewStepProps): ReactEl
           <AllocationList allocations={draft.allocations} isAlwaysVisible />
         </Section>
         <ListGroup>
-          <Touchable disabled={isPending} onPress={() => setIsEditingCheckNumber(true)}>
-            <DetailRow
-              label="Check number"
-              value={
-                <Text variant="titleMedium" color="primary">
-                  {draft.checkNumber ?? 'Add'}
-                </Text>
-              }
-            />
-          </Touchable>
+          <CheckNumberRow
+            checkNumber={draft.checkNumber}
+            disabled={isPending}
+            onPress={() => setIsEditingCheckNumber(true)}
+          />
           <DetailRow
             label="Processing date"
             value={processingDate ? formatProcessingDate(processingDate) : 'Set when you submit'}
@@ -114,31 +103,5 @@ export function ReviewStep({ editor, ...footerProps }: ReviewStepProps): ReactEl
         />
       )}
     </StepLayout>
-  );
-}
-
-function DraftWarnings({ draft }: { draft: DepositDraft }): ReactElement {
-  const clientCount = getClientNames(draft).length;
-  const photoWarnings = CHECK_SIDES.flatMap(
-    (side) => draft.photos[side]?.warnings?.map((warning) => describeWarning(warning, side)) ?? [],
-  );
-  return (
-    <>
-      {photoWarnings.length > 0 && (
-        <Banner
-          tone="warning"
-          title="The back office will take a closer look"
-          message={photoWarnings.join(' ')}
-        />
-      )}
-      {clientCount > 1 && (
-        <Banner
-          tone="warning"
-          icon="account-multiple-outline"
-          title={`This check is split across ${clientCount} clients`}
-          message="Make sure that’s what the payer intended."
-        />
-      )}
-    </>
   );
 }
