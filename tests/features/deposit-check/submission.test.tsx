@@ -20,6 +20,16 @@ function respondWithDeposits(items) {
   api.respond('GET /deposits', { items, nextCursor: null });
 }
 
+/** The server never answers the upload, whose own timeout elapses 50 times sooner. */
+function simulateUploadTimeout() {
+  api.fail('POST /deposits', 'hang');
+  const sendRequest = device.httpAdapter;
+  device.httpAdapter = (config) => {
+    const isUpload = config.method === 'post' && config.url === '/deposits';
+    return sendRequest(isUpload ? { ...config, timeout: config.timeout / 50 } : config);
+  };
+}
+
 async function openReview(fields) {
   await resumeDraft(fields);
   await pressButton('Review');
@@ -77,11 +87,17 @@ describe('submission', () => {
     });
   });
 
-  test('deletes the draft and retains its images', async () => {
+  test('deletes the draft', async () => {
     await submitDraft();
 
     await screen.findByText('Deposit submitted');
     expect(await readStoredDraft()).toBeUndefined();
+  });
+
+  test('retains the images', async () => {
+    await submitDraft();
+
+    await screen.findByText('Deposit submitted');
     expect(await listFiles('documents')).toHaveLength(2);
   });
 
@@ -183,6 +199,25 @@ describe('unknown outcome', () => {
       expect(api.getRequests('POST /deposits')).toHaveLength(1);
     },
   );
+
+  test('after a timeout, a deposit found by its key is confirmed', async () => {
+    simulateUploadTimeout();
+    respondWithDeposits([deposit]);
+
+    await submitDraft();
+
+    expect(await screen.findByText('Deposit submitted')).toBeOnTheScreen();
+    expect(api.getRequests('POST /deposits')).toHaveLength(1);
+  });
+
+  test('after a timeout, a draft without a deposit stays marked', async () => {
+    simulateUploadTimeout();
+
+    await submitDraft();
+
+    await screen.findByText(/Retrying is safe/);
+    expect(await readStoredDraft()).toMatchObject({ isOutcomeUnknown: true });
+  });
 
   test('Retry reuses the idempotency key', async () => {
     api.fail('POST /deposits', 'disconnect', 1);
