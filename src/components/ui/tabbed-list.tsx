@@ -85,10 +85,7 @@ export function TabbedList<Tab extends string>({
   );
 
   return (
-    <View
-      style={styles.fill}
-      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-    >
+    <View style={styles.fill}>
       {isPinned && (
         <View style={[styles.pinnedTabs, { backgroundColor: background }]}>{tabControl}</View>
       )}
@@ -109,7 +106,8 @@ export function TabbedList<Tab extends string>({
           </>
         }
         ListFooterComponent={content.footer}
-        contentContainerStyle={[styles.content, { minHeight }]}
+        contentContainerStyle={{ minHeight }}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
         onCommitLayoutEffect={applyInitialScroll}
         onScroll={({ nativeEvent }) =>
           setIsPinned(nativeEvent.contentOffset.y > summaryHeight - OFFSET_TOLERANCE)
@@ -123,7 +121,6 @@ export function TabbedList<Tab extends string>({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.xl },
   tabs: { minHeight: sizes.touchTarget, marginBottom: spacing.sm },
   pinnedTabs: {
     position: 'absolute',

@@ -61,5 +61,5 @@ export function CaptureStep({ side, editor, onBack, onSaved }: CaptureStepProps)
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingBottom: spacing.sm },
+  content: { gap: spacing.sm },
 });
