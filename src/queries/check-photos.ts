@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { useApi } from '@/api/context';
 import { postImageAnalysis } from '@/api/deposit-requests';
@@ -20,6 +21,7 @@ import {
   type Corners,
 } from '@/domain/check-detection';
 import type { CheckSide } from '@/domain/deposit-draft';
+import { createTaskQueue } from '@/storage/task-queue';
 import { useIsOffline } from '@/store/connectivity';
 
 import type { DataQuery } from './data-query';
@@ -51,11 +53,16 @@ export function usePreparedPhoto(
   const api = useApi();
   const { imageEditor } = useDependencies();
   const isOffline = useIsOffline();
+  // An edit decodes the whole photo, about 50 MB a copy, and cannot be cancelled once started.
+  const [enqueueEdit] = useState(createTaskQueue);
 
   async function preparePhoto(signal: AbortSignal): Promise<PreparedPhoto> {
     const { corners, ...edits } = planUpload(crop);
     const { rotationDegrees } = crop;
-    const image = await imageEditor.editImage(photo.uri, { rotationDegrees, ...edits });
+    const image = await enqueueEdit(() => {
+      if (signal.aborted) throw new Error('crop changed before its edit started');
+      return imageEditor.editImage(photo.uri, { rotationDegrees, ...edits });
+    });
     const unanalyzedPhoto = { ...image, corners, analysis: null, rejectionMessage: null };
     if (isOffline) return unanalyzedPhoto;
     try {

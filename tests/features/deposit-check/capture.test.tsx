@@ -160,6 +160,23 @@ describe('analysis', () => {
     expect(after.corners[0].x).toBeGreaterThan(before.corners[0].x);
   });
 
+  test('of the crops made during an edit, only the last is edited', async () => {
+    await openCamera();
+    await pressButton('Take photo');
+    await screen.findByText('Clear and readable');
+    let failEdit;
+    const editImage = jest
+      .spyOn(device.imageEditor, 'editImage')
+      .mockReturnValueOnce(new Promise((_resolve, reject) => (failEdit = reject)));
+    // Every second rotation gives a usable crop.
+    for (let rotationCount = 0; rotationCount < 8; rotationCount += 1) await pressButton('Rotate');
+
+    await act(() => failEdit(new Error('Out of memory')));
+
+    await screen.findByText('Clear and readable');
+    expect(editImage).toHaveBeenCalledTimes(2);
+  });
+
   test('capture works offline', async () => {
     await openCamera();
     await act(() => device.network.setConnected(false));
