@@ -43,7 +43,7 @@ export function selectSeries(
   };
 }
 
-export interface BalanceChange {
+interface BalanceChange {
   cents: Cents;
   /** Null unless the first value is positive: a negative one would show a gain as a loss. */
   percent: number | null;

@@ -149,7 +149,7 @@ function getPaddedRegion(crop: CheckCrop): Rectangle {
   return { originX: left, originY: top, width: right - left, height: bottom - top };
 }
 
-export interface PhotoLayout {
+interface PhotoLayout {
   /** Points on the screen per pixel of the photo. */
   scale: number;
   /** The rotated photo's top left corner in the viewport, in points. */
@@ -174,7 +174,7 @@ export function layOutPhoto(crop: CheckCrop, viewport: Size): PhotoLayout {
   return { scale, origin };
 }
 
-export interface UploadPlan {
+interface UploadPlan {
   /** The part of the rotated photo to keep. */
   region: Rectangle;
   /** The size to resize `region` to. A photo is never enlarged. */

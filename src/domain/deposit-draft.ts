@@ -88,7 +88,7 @@ export function computeUnallocatedAmount(amounts: DraftAmounts): Cents | null {
 }
 
 /** A draft's row in a list, in the advisor's words. */
-export interface DraftSummary {
+interface DraftSummary {
   /** "Margaret Alvarez", "Margaret Alvarez + 1" or "New deposit". */
   title: string;
   /** What is left to do, such as "Back photo missing". */

@@ -4,21 +4,17 @@ import {
   useQueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
-import { useApi } from '@/api/context';
-import { findDeposit, toJpegDataUri } from '@/api/deposit-requests';
+import { toJpegDataUri } from '@/api/deposit-requests';
 import { useDependencies } from '@/device/dependencies';
 import { isDraftEmpty, type DepositDraft } from '@/domain/deposit-draft';
-import { areImagesExpired, IMAGE_RETENTION_MS } from '@/domain/image-retention';
 import { createDraftStore, type DraftListing, type DraftStore } from '@/storage/draft-store';
 import { useAdvisor } from '@/store/session';
 
 import type { DataQuery } from './data-query';
 
 export const DRAFTS_QUERY_KEY = ['deposit-drafts'];
-
-const RETENTION_INTERVAL_MS = 60 * 60 * 1000;
 
 export function useDraftStore(): DraftStore {
   const dependencies = useDependencies();
@@ -74,29 +70,5 @@ export function useDraftImageUri(draftId: string, imageId: string): DataQuery<st
     queryKey: ['draft-image', draftId, imageId],
     queryFn: async () => toJpegDataUri(await store.readImage(draftId, imageId)),
     staleTime: Infinity,
-  });
-}
-
-/** While mounted, deletes the images of each deposit whose final status is 30 days old. */
-export function useImageRetention(): void {
-  const api = useApi();
-  const store = useDraftStore();
-  const { fileStore } = useDependencies();
-
-  // A crash during capture leaves an unencrypted photo behind.
-  useEffect(() => void fileStore.clearPhotoCache(), [fileStore]);
-
-  useQuery({
-    queryKey: ['image-retention'],
-    async queryFn() {
-      const now = Date.now();
-      for (const draftId of await store.listClosedDraftIds(now - IMAGE_RETENTION_MS)) {
-        const deposit = await findDeposit(api, draftId);
-        if (!deposit || areImagesExpired(deposit, now)) await store.deleteDraftAndImages(draftId);
-      }
-      return null;
-    },
-    staleTime: RETENTION_INTERVAL_MS,
-    refetchInterval: RETENTION_INTERVAL_MS,
   });
 }

@@ -55,7 +55,7 @@ export function TabbedList<Tab extends string>({
 }: TabbedListProps<Tab>): ReactElement {
   const { background } = useColors();
   const listRef = useRef<FlashListRef<TabRow>>(null);
-  const isInitialScrollPending = useRef(isInitiallyPinned);
+  const isInitialScrollPendingRef = useRef(isInitiallyPinned);
   const [selectedTab, setSelectedTab] = useState(initialTab);
   const [summaryHeight, setSummaryHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(0);
@@ -74,8 +74,8 @@ export function TabbedList<Tab extends string>({
   }
 
   function applyInitialScroll(): void {
-    if (!isInitialScrollPending.current || summaryHeight === 0 || viewportHeight === 0) return;
-    isInitialScrollPending.current = false;
+    if (!isInitialScrollPendingRef.current || summaryHeight === 0 || viewportHeight === 0) return;
+    isInitialScrollPendingRef.current = false;
     // The scroll view has its minimum height one frame after the commit.
     requestAnimationFrame(scrollToTabs);
   }

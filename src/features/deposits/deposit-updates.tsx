@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
 import { useDependencies } from '@/device/dependencies';
-import { useImageRetention } from '@/queries/deposit-drafts';
 import { useRecentDeposits } from '@/queries/deposits';
+import { useImageRetention } from '@/queries/image-retention';
 import { useDepositSocket } from '@/queries/use-deposit-socket';
 import { useAdvisor } from '@/store/session';
 

@@ -42,10 +42,15 @@ async function submitDraft(fields) {
 }
 
 describe('review', () => {
-  test('shows the processing date and the cut-off', async () => {
+  test('shows the server’s processing date', async () => {
     await openReview();
 
     expect(await screen.findByText('Tue, Mar 3')).toBeOnTheScreen();
+  });
+
+  test('shows the firm’s cut-off', async () => {
+    await openReview();
+
     expect(screen.getByText('4:00 PM ET')).toBeOnTheScreen();
   });
 

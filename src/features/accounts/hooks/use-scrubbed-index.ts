@@ -13,13 +13,13 @@ const MIN_HAPTIC_INTERVAL_MS = 70;
 export function useScrubbedIndex(scrubIndex: ScrubIndex): number | null {
   const { haptics } = useDependencies();
   const [scrubbedIndex, setScrubbedIndex] = useState<number | null>(null);
-  const lastHapticTime = useRef(0);
+  const lastHapticTimeRef = useRef(0);
 
   const showIndex = useCallback(
     (index: number | null) => {
       setScrubbedIndex(index);
-      if (index === null || Date.now() - lastHapticTime.current < MIN_HAPTIC_INTERVAL_MS) return;
-      lastHapticTime.current = Date.now();
+      if (index === null || Date.now() - lastHapticTimeRef.current < MIN_HAPTIC_INTERVAL_MS) return;
+      lastHapticTimeRef.current = Date.now();
       haptics.playSelection();
     },
     [haptics],
