@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
+import { differenceInWeeks } from 'date-fns/differenceInWeeks';
 
-import { scrollList, selectFilter, selectSection, startScrubbing } from '../support/account';
+import {
+  scrollList,
+  selectFilter,
+  selectPinnedTab,
+  selectSection,
+  startScrubbing,
+} from '../support/account';
 import { openAccount, openTab } from '../support/navigation';
 import { signIn } from '../support/session';
 import { expect, test } from '../support/test';
@@ -28,6 +35,17 @@ async function openAccountWithHistory(page: Page, fullName, numberLast4) {
   const history = await page.request.get(historyUrl.href, { headers: { authorization } });
   await openAccount(page, fullName, numberLast4);
   return (await history.json()).items;
+}
+
+async function openAccountAndDisconnect(page: Page) {
+  await signIn(page);
+  await openAccount(page, 'Margaret Alvarez', '4821');
+  await page.getByRole('slider').waitFor();
+  await page.evaluate(() => window.device.network.setConnected(false));
+  await page
+    .getByText(/^Offline –/)
+    .filter({ visible: true })
+    .waitFor();
 }
 
 async function getTabsTop(page: Page) {
@@ -141,4 +159,35 @@ test('scrolling through all dates loads pages up to the last one', async ({ page
     expect(nextCursors).toContain(null);
   }).toPass();
   expect(nextCursors.length).toBeGreaterThan(1);
+});
+
+test('offline, another chart range shows its own closes', async ({ page }) => {
+  await openAccountAndDisconnect(page);
+
+  await selectSection(page, '1M');
+
+  const summary = await page.getByRole('slider').getAttribute('aria-label');
+  const firstDate = new Date(/Starts at \S+ on ([^.]+)/.exec(summary)[1]);
+  expect(differenceInWeeks(Date.now(), firstDate)).toBeLessThan(5);
+});
+
+test('offline, a type filter narrows the activity', async ({ page }) => {
+  await openAccountAndDisconnect(page);
+  await selectPinnedTab(page, 'Activity');
+  const tradeRows = page.getByRole('button', { name: /^Trade/ });
+  await tradeRows.first().waitFor();
+
+  await selectFilter(page, 'Type', 'Dividend');
+
+  await expect(page.getByRole('button', { name: /^Dividend/ }).first()).toBeVisible();
+  await expect(tradeRows).toHaveCount(0);
+});
+
+test('offline, all dates end with the date that the cache starts at', async ({ page }) => {
+  await openAccountAndDisconnect(page);
+  await selectPinnedTab(page, 'Activity');
+
+  await selectFilter(page, 'Date range', 'All dates');
+
+  await expect(page.getByText(/^Activity before .+ isn’t available offline/)).toBeVisible();
 });

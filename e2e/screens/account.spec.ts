@@ -147,3 +147,22 @@ test('an account that is not cached', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureState(page, 'account-error');
 });
+
+test('a new account with a custodian’s long descriptions', async ({ page }) => {
+  await page.route('**/account-snapshots*', (route) => route.fulfill({ status: 500, json: {} }));
+  await page.route('**/snapshot', async (route) => {
+    const response = await route.fetch();
+    const snapshot = await response.json();
+    snapshot.history = snapshot.history.slice(-4);
+    snapshot.positions[0].description =
+      'EXAMPLE SCOTTSDALE FDS INTER TERM CORP BD INDEX FD ETF SHS CLASS A';
+    await route.fulfill({ response, json: snapshot });
+  });
+  await signIn(page);
+  await openAccount(page, 'Margaret Alvarez', '4821');
+  await page.getByText('net of deposits, since').waitFor();
+  await captureState(page, 'account-short-history', { isContent: true });
+
+  await selectPinnedTab(page, 'Positions');
+  await captureState(page, 'account-long-description', { isContent: true });
+});

@@ -9,7 +9,9 @@ import {
   searchAccounts,
   startDeposit,
 } from '../support/deposit-check';
-import { logins, signIn } from '../support/session';
+import { goBack, openTab } from '../support/navigation';
+import { suspendRequests } from '../support/requests';
+import { logins, resumeAfterMinutes, signIn } from '../support/session';
 import { test } from '../support/test';
 
 function respondToPost(page, path, status, json) {
@@ -21,6 +23,14 @@ function respondToPost(page, path, status, json) {
 async function captureWhenShown(page, text, name, options) {
   await page.getByText(text).last().waitFor();
   await captureState(page, `deposit-check-${name}`, options);
+}
+
+/** Navigates without a reload, which would lock the session. */
+function openPath(page, path) {
+  return page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
 }
 
 async function captureCamera(page, side) {
@@ -164,4 +174,25 @@ test('Deposit check: accounts and camera unavailable', async ({ page }) => {
   await page.evaluate(() => window.device.camera.queuedImageUris.push('data:,not-an-image'));
   await getButton(page, 'Photograph front').click();
   await captureWhenShown(page, 'The camera didn’t start', 'camera-error');
+});
+
+test('Deposit check: nothing to open', async ({ page }) => {
+  await signIn(page);
+  await openTab(page, 'Deposits');
+  await startDeposit(page, '1500');
+  await page.getByText('Draft saved').waitFor();
+  await goBack(page);
+  await page.evaluate(() => {
+    window.device.cryptography.decrypt = () => Promise.reject(new Error('Decryption failed'));
+  });
+  await resumeAfterMinutes(page, 1);
+  await captureWhenShown(page, 'can’t be opened', 'draft-unreadable', { isContent: true });
+
+  await openPath(page, '/deposit-check?draftId=missing');
+  await captureWhenShown(page, 'This draft is gone', 'draft-missing');
+
+  await suspendRequests(page, /^\/deposits\/0$/);
+  await openPath(page, '/deposit-check?resubmitDepositId=0');
+  await page.getByRole('progressbar').waitFor();
+  await captureState(page, 'deposit-check-loading');
 });
