@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, type ButtonProps } from 'react-native-paper';
 
 import { fonts } from '@/theme/fonts';
@@ -10,6 +10,18 @@ import { useColors } from '@/theme/themes';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
+
+const MAX_LABEL_SCALE = 1.5;
+const MEAN_CHARACTER_WIDTH = 0.55 * fonts.titleMedium.fontSize;
+/** The screen's gutters, the button's own margins and an icon. */
+const WIDTH_AROUND_LABEL = 112;
+
+/** Paper truncates a label to one line, so a long label must grow less with the text size. */
+function useMaxLabelScale(label: string): number {
+  const availableWidth = useWindowDimensions().width - WIDTH_AROUND_LABEL;
+  const fittingScale = availableWidth / (label.length * MEAN_CHARACTER_WIDTH);
+  return Math.max(1, Math.min(MAX_LABEL_SCALE, fittingScale));
+}
 
 interface ActionButtonProps extends Pick<ButtonProps, 'disabled' | 'loading' | 'style'> {
   label: string;
@@ -29,6 +41,7 @@ export function ActionButton({
   ...props
 }: ActionButtonProps): ReactElement {
   const { error, errorContainer } = useColors();
+  const maxLabelScale = useMaxLabelScale(label);
   const destructiveColors = {
     primary: error,
     secondaryContainer: errorContainer,
@@ -40,7 +53,7 @@ export function ActionButton({
       accessibilityLabel={label}
       onPress={() => !props.loading && onPress()}
       theme={isDestructive ? { colors: destructiveColors } : undefined}
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={maxLabelScale}
       style={[styles.actionButton, style]}
       contentStyle={styles.actionButtonContent}
       labelStyle={fonts.titleMedium}

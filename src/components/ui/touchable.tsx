@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -16,6 +17,8 @@ export function Touchable({ style, ...props }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
+      // iOS has no trait for a tab, so VoiceOver would read one as plain text.
+      aria-valuetext={Platform.OS === 'ios' && props.role === 'tab' ? 'tab' : undefined}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...props}
     />

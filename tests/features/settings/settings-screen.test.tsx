@@ -8,6 +8,7 @@ import {
   pressButton,
   resumeAfter,
 } from '@tests/support/session';
+import { Platform } from 'react-native';
 
 import { refreshProfile } from '@/store/advisor-profile';
 
@@ -144,6 +145,14 @@ describe('a screen reader', () => {
     await pressButton('Sign out');
     await findHeading('Sign out of Repbook?');
   }
+
+  test('hears "tab" as a tab’s value on iOS only', async () => {
+    await launchSignedIn('/settings');
+
+    const { accessibilityValue } = (await screen.findByRole('tab', { name: 'Dark' })).props;
+
+    expect(accessibilityValue.text).toBe(Platform.select({ ios: 'tab' }));
+  });
 
   test('cannot reach the screen behind a sheet', async () => {
     await openSheet();
