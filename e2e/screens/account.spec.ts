@@ -154,6 +154,8 @@ test('a new account with a custodian’s long descriptions', async ({ page }) =>
     const response = await route.fetch();
     const snapshot = await response.json();
     snapshot.history = snapshot.history.slice(-4);
+    const growthRatio = snapshot.history[3].value / snapshot.history[0].value - 1;
+    for (const range of snapshot.ranges) range.netReturnPct = (100 * growthRatio).toFixed(2);
     snapshot.positions[0].description =
       'EXAMPLE SCOTTSDALE FDS INTER TERM CORP BD INDEX FD ETF SHS CLASS A';
     await route.fulfill({ response, json: snapshot });

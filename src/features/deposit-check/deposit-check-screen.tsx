@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryContent } from '@/components/ui/query-content';
 import { ScreenLayout } from '@/components/ui/screen-layout';
-import { ListSkeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import {
   copyDepositAmounts,
   createAllocation,
@@ -15,6 +14,7 @@ import type { DataQuery } from '@/queries/data-query';
 import { useDepositDrafts } from '@/queries/deposit-drafts';
 import { useDeposit } from '@/queries/deposits';
 
+import { AmountsSkeleton } from './components/amounts-skeleton';
 import { DepositFlow } from './deposit-flow';
 
 /** What the deposit starts from. With no parameter it starts empty. */
@@ -87,15 +87,9 @@ function InitialData<Data>({ query, children }: InitialDataProps<Data>): ReactEl
   const [initialData, setInitialData] = useState(query.data);
   if (initialData !== undefined) return children(initialData);
   if (query.data !== undefined) setInitialData(query.data);
-  const skeleton = (
-    <>
-      <SkeletonBlock width="100%" height={112} />
-      <ListSkeleton rowCount={2} hasIcons={false} />
-    </>
-  );
   return (
     <ScreenLayout title="Deposit check">
-      <QueryContent query={query} skeleton={skeleton}>
+      <QueryContent query={query} skeleton={<AmountsSkeleton />}>
         {() => null}
       </QueryContent>
     </ScreenLayout>
