@@ -19,7 +19,7 @@ test('A check split across two accounts gets a reference', async ({ page }) => {
   ]);
   await chooseContribution(page);
   await captureCheck(page);
-  await expect(getButton(page, /Check number \d{4}/)).toBeVisible();
+  await expect(getButton(page, /Edit check number \d{4}/)).toBeVisible();
 
   const response = page.waitForResponse((response) => response.status() === 201);
   await getButton(page, 'Submit $1,500.00').click();
