@@ -1,5 +1,6 @@
 import { buildAccountSnapshot, buildOrder } from '@dev/fake-api/responses/accounts';
 import { buildAlert } from '@dev/fake-api/responses/alerts';
+import { buildAccount, buildClient } from '@dev/fake-api/responses/clients';
 import { buildDeposit } from '@dev/fake-api/responses/deposits';
 import { screen, waitFor } from '@testing-library/react-native';
 import { api, device, launchSignedIn } from '@tests/support/application';
@@ -88,6 +89,18 @@ test('the account picker shows no client figure', async () => {
   await launchSignedIn('/deposit-check');
   await pressButton('Add account');
   await screen.findAllByRole('checkbox');
+
+  expect(await findClientFigures()).toEqual([]);
+});
+
+test('a restriction’s reason shows no client figure', async () => {
+  const restriction = { type: 'Frozen', reason: 'Tax levy of $1,250.00', since: null };
+  api.respond('GET /clients', {
+    items: [buildClient({ accounts: [buildAccount({ restriction })] })],
+  });
+
+  await launchSignedIn('/accounts/11');
+  await screen.findByText(/Tax levy/);
 
   expect(await findClientFigures()).toEqual([]);
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { getRestrictionTone } from '@/components/restriction-badge';
+import { useFreeTextMask } from '@/components/ui/amount-text';
 import { Banner } from '@/components/ui/banner';
 import { RESTRICTION_LABELS } from '@/domain/accounts';
 import { formatDate } from '@/domain/dates';
@@ -11,6 +12,7 @@ export function RestrictionBanner({
   reason,
   since,
 }: Schemas['Restriction']): ReactElement | null {
+  const maskFreeText = useFreeTextMask();
   if (type === 'None') return null;
   const label = RESTRICTION_LABELS[type];
   return (
@@ -18,7 +20,7 @@ export function RestrictionBanner({
       tone={getRestrictionTone(type)}
       icon="lock-outline"
       title={since ? `${label} · since ${formatDate(since)}` : label}
-      message={reason}
+      message={reason && maskFreeText(reason)}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { RestrictionBadge } from '@/components/restriction-badge';
-import { useAmountMask } from '@/components/ui/amount-text';
+import { useAmountMask, useFreeTextMask } from '@/components/ui/amount-text';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { SecondaryText } from '@/components/ui/text';
@@ -24,6 +24,7 @@ export function AccountOption({
   onPress,
 }: AccountOptionProps): ReactElement {
   const maskAmount = useAmountMask();
+  const maskFreeText = useFreeTextMask();
   const ineligibilityReason = getIneligibilityReason(account);
   const unselectedIcon = ineligibilityReason ? 'cancel' : 'checkbox-blank-outline';
   return (
@@ -42,7 +43,9 @@ export function AccountOption({
       values={isRestricted(account) && <RestrictionBadge type={account.restriction.type} />}
     >
       <SecondaryText>
-        {ineligibilityReason ?? maskAmount(formatCents(parseCents(account.totalValue)))}
+        {ineligibilityReason
+          ? maskFreeText(ineligibilityReason)
+          : maskAmount(formatCents(parseCents(account.totalValue)))}
       </SecondaryText>
     </ListRow>
   );

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useFreeTextMask } from '@/components/ui/amount-text';
 import { Icon } from '@/components/ui/icon';
 import { useIsSingleColumn } from '@/components/ui/list-row';
 import { MAX_FONT_SCALE, SecondaryText, Text } from '@/components/ui/text';
@@ -48,6 +49,8 @@ export function AllocationRow({
   const [isFocused, setIsFocused] = useState(false);
   const accountName = formatAccountName(allocation);
   const validBorderColor = isFocused ? colors.primary : colors.outlineVariant;
+  const maskFreeText = useFreeTextMask();
+  const accountError = errors.accountId?.message;
   const borderColor = errors.amountText ? colors.error : validBorderColor;
 
   return (
@@ -71,7 +74,9 @@ export function AllocationRow({
           <Icon name="close" size={20} color="onSurfaceVariant" />
         </Touchable>
       </View>
-      <FieldError message={errors.accountId?.message ?? errors.amountText?.message} />
+      <FieldError
+        message={accountError ? maskFreeText(accountError) : errors.amountText?.message}
+      />
       {isRetirementAccount(allocation) && (
         <ContributionField
           allocation={allocation}

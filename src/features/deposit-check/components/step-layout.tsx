@@ -1,10 +1,10 @@
 import { useIsFocused, useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, type ComponentProps, type ReactElement } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useEffect, type ComponentProps, type ReactElement } from 'react';
 
 import { useAnnouncement } from '@/components/ui/banner';
 import { ScreenLayout } from '@/components/ui/screen-layout';
 import { SecondaryText } from '@/components/ui/text';
+import { useAndroidBack } from '@/components/ui/use-android-back';
 import { useClients } from '@/queries/clients';
 
 const STEP_COUNT = 3;
@@ -17,7 +17,6 @@ interface StepLayoutProps extends ComponentProps<typeof ScreenLayout> {
 function useSystemBack(onBack: (() => void) | undefined): void {
   const navigation = useNavigation();
   const isIntercepted = useIsFocused() && onBack !== undefined;
-  const goBack = useEffectEvent(() => onBack?.());
 
   useEffect(() => {
     if (!isIntercepted) return;
@@ -25,14 +24,7 @@ function useSystemBack(onBack: (() => void) | undefined): void {
     return () => navigation.setOptions({ gestureEnabled: true });
   }, [isIntercepted, navigation]);
 
-  useEffect(() => {
-    if (!isIntercepted || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      goBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isIntercepted]);
+  useAndroidBack(() => onBack?.(), { isEnabled: isIntercepted });
 }
 
 export function StepLayout({ stepNumber, ...props }: StepLayoutProps): ReactElement {
