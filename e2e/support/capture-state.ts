@@ -1,13 +1,14 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { PHONE_INSETS, setSafeArea } from './safe-area';
 import { expect } from './test';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const TRANSITION_DURATION_MS = 300;
 const OTHER_VIEWPORTS = {
-  small: { width: 320, height: 568 },
-  tablet: { width: 820, height: 1180 },
+  small: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+  tablet: { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
 };
 
 async function saveScreenshot(page: Page, fileName) {
@@ -40,9 +41,11 @@ export async function captureState(page: Page, name, { isContent = false } = {})
   if (!isContent) return;
 
   const phoneViewport = page.viewportSize();
-  for (const [sizeName, viewport] of Object.entries(OTHER_VIEWPORTS)) {
+  for (const [sizeName, { insets, ...viewport }] of Object.entries(OTHER_VIEWPORTS)) {
     await page.setViewportSize(viewport);
+    await setSafeArea(page, insets);
     await saveScreenshot(page, `${name}-${sizeName}`);
   }
   await page.setViewportSize(phoneViewport);
+  await setSafeArea(page, PHONE_INSETS);
 }

@@ -80,7 +80,8 @@ export function ScreenLayout({
             align={isTab ? undefined : 'center'}
             maxFontSizeMultiplier={1.4}
           >
-            For professional use only. Not investment, legal or tax advice.
+            {/* The notice wraps between its sentences. */}
+            For professional use only. Not&nbsp;investment,&nbsp;legal&nbsp;or&nbsp;tax&nbsp;advice.
           </Text>
           {isOffline && <Banner tone="neutral" icon="cloud-off-outline" message={offlineMessage} />}
         </View>
