@@ -34,7 +34,7 @@ test('chart, positions and balances', async ({ page }) => {
 
   const scrubTo = await startScrubbing(page);
   await scrubTo(0.7);
-  await captureState(page, 'account-scrubbing');
+  await captureState(page, 'account-scrubbing', { isDragging: true });
   await page.mouse.up();
 
   await pressButton(page, 'includes deposits');

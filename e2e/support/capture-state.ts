@@ -32,7 +32,13 @@ async function findSeriousViolations(page: Page) {
  * Saves what the page shows in dark and light, and checks it with axe-core. `isContent` adds a
  * small phone and a tablet.
  */
-export async function captureState(page: Page, name, { isContent = false } = {}) {
+export async function captureState(
+  page: Page,
+  name,
+  { isContent = false, isDragging = false } = {},
+) {
+  // A phone has no hover state.
+  if (!isDragging) await page.mouse.move(0, 0);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await saveScreenshot(page, `${name}-${colorScheme}`);

@@ -54,7 +54,7 @@ export function getErrorMessage(error: unknown): string {
   if (error.body.code === 'sms_unavailable') {
     return 'We couldn’t send your code. Try again, or contact your branch administrator.';
   }
-  if (error.status >= 500) return 'Your firm’s server had a problem. Try again in a moment.';
+  if (error.status >= 500) return 'Your firm’s server had a problem. Try again.';
   if (error.status === 429)
     return `Too many requests. Try again in ${formatRetryDelay(error.body.retryAfter)}.`;
   return 'That didn’t go through. Try again.';

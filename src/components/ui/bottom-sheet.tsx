@@ -93,7 +93,7 @@ export function BottomSheet({
         </Animated.View>
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.frame, { paddingTop: insets.top + spacing.xl }]}
+          style={[styles.frame, { paddingTop: insets.top + spacing.xs }]}
         >
           <Animated.View
             style={[

@@ -94,7 +94,9 @@ interface DetailRowProps {
 export function DetailRow({ label, value }: DetailRowProps): ReactElement {
   return (
     <View accessible style={styles.detailRow}>
-      <Text color="onSurfaceVariant">{label}</Text>
+      <Text color="onSurfaceVariant" style={styles.detailLabel}>
+        {label}
+      </Text>
       {typeof value === 'string' ? (
         <Text variant="titleMedium" style={styles.shrink}>
           {value}
@@ -138,10 +140,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: spacing.lg,
     paddingHorizontal: spacing.md,
     paddingVertical: 14,
   },
+  detailLabel: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import type { Schemas } from '@/api/types';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { useIsNarrowWindow } from '@/components/ui/use-is-narrow-window';
 import { useContactLink } from '@/components/use-contact-link';
 import { createEmailLink, createMapLink, createPhoneLink } from '@/domain/contact-links';
 
@@ -16,6 +17,7 @@ const CONTACT_ROWS = [
 
 export function ContactList({ client }: { client: Schemas['Client'] }): ReactElement {
   const { openLink, failureSheet } = useContactLink();
+  const isNarrow = useIsNarrowWindow();
   const links = {
     phone: client.phone ? createPhoneLink(client.phone) : null,
     email: client.email ? createEmailLink(client.email) : null,
@@ -53,7 +55,7 @@ export function ContactList({ client }: { client: Schemas['Client'] }): ReactEle
               title={title}
               maxTitleLines={0}
               subtitle={subtitle}
-              hasChevron
+              hasChevron={!isNarrow}
               onPress={() => openLink(link)}
             />
           );
