@@ -38,6 +38,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // The default leaves one core free, which halves the speed on a two-core machine.
+  maxWorkers: '100%',
   // The first test of a file also transforms the app when Jest's cache is cold.
   testTimeout: 240_000,
 };
