@@ -6,11 +6,17 @@ const mockSendEnvelope = jest.fn();
 
 // The real SDK, with a transport that sends nothing.
 jest.mock('@sentry/react-native', () => {
-  jest.useFakeTimers();
-  const sdk = jest.requireActual('@sentry/react-native');
-  jest.useRealTimers();
+  // The SDK starts intervals that it never clears, which would keep Jest from exiting.
+  function runWithoutTimers(action) {
+    jest.useFakeTimers();
+    const result = action();
+    jest.useRealTimers();
+    return result;
+  }
+  const sdk = runWithoutTimers(() => jest.requireActual('@sentry/react-native'));
   const transport = () => ({ send: mockSendEnvelope, flush: async () => true });
-  return { ...sdk, init: jest.fn((options) => sdk.init({ ...options, transport })) };
+  const init = (options) => runWithoutTimers(() => sdk.init({ ...options, transport }));
+  return { ...sdk, init: jest.fn(init) };
 });
 
 const PLANTED_VALUES = {
