@@ -9,7 +9,8 @@ import { computePercent, formatPercent, UNKNOWN_VALUE } from '@/domain/numbers';
 import { formatHeldQuantity } from '@/domain/securities';
 import { spacing } from '@/theme/metrics';
 
-import { AmountText, useAmountMask } from './ui/amount-text';
+import { useAmountMask } from './ui/amount-mask';
+import { AmountText } from './ui/amount-text';
 import { IconTile } from './ui/icon-tile';
 import { ListRow } from './ui/list-row';
 import { SecondaryText } from './ui/text';

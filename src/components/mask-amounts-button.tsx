@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useAppDispatch } from '@/store/hooks';
 import { updatePreferences } from '@/store/preferences';
 
-import { useAreAmountsMasked } from './ui/amount-text';
+import { useAreAmountsMasked } from './ui/amount-mask';
 import { HeaderButton } from './ui/buttons';
 
 export function MaskAmountsButton(): ReactElement {

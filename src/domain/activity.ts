@@ -33,11 +33,6 @@ export function filterActivity(
   );
 }
 
-/** Passes every number in a custodian's free text, with its currency sign, through `mask`. */
-export function maskFigures(description: string, mask: (figure: string) => string): string {
-  return description.replace(/\$?\.?\d+(?:[.,]\d+)*/g, (figure) => mask(figure));
-}
-
 export interface RowGroup<Row> {
   key: string;
   rows: Row[];

@@ -48,3 +48,8 @@ export function formatPercent(
 export function formatCount(count: number, noun: string): string {
   return `${groupThousands(String(count))} ${noun}${count === 1 ? '' : 's'}`;
 }
+
+/** Passes every number in `text`, with its currency sign, through `mask`. */
+export function maskFigures(text: string, mask: (figure: string) => string): string {
+  return text.replace(/\$?\.?\d+(?:[.,]\d+)*/g, (figure) => mask(figure));
+}

@@ -1,4 +1,10 @@
-import { computePercent, formatDecimal, formatPercent, formatPrice } from '@/domain/numbers';
+import {
+  computePercent,
+  formatDecimal,
+  formatPercent,
+  formatPrice,
+  maskFigures,
+} from '@/domain/numbers';
 
 test.each([
   ['10.374', '10.374'],
@@ -26,4 +32,13 @@ test('formatPercent drops the sign of a value that rounds to zero', () => {
 
 test('formatPercent shows an unknown value as a dash', () => {
   expect(formatPercent(null)).toBe('—');
+});
+
+test.each([
+  ['Sold 20 NVDA at $139.75', 'Sold # NVDA at #'],
+  ['Bought 1,250.374 VTI at $1,316.90.', 'Bought # VTI at #.'],
+  ['CASH DIV ON 300SHS @.485', 'CASH DIV ON #SHS @#'],
+  ['Quarterly advisory fee', 'Quarterly advisory fee'],
+])('maskFigures turns "%s" into "%s"', (text, expected) => {
+  expect(maskFigures(text, () => '#')).toBe(expected);
 });

@@ -1,39 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { maskFigures } from '@/domain/activity';
 import { formatCents, type Cents } from '@/domain/money';
 import { formatPercent, UNKNOWN_VALUE } from '@/domain/numbers';
-import { useAppSelector } from '@/store/hooks';
 import { fonts } from '@/theme/fonts';
 import { sizes, spacing } from '@/theme/metrics';
 import type { ColorRole } from '@/theme/palettes';
 
+import { useAmountMask } from './amount-mask';
 import { MAX_FONT_SCALE, Text, type TextProps } from './text';
-
-const MASK = '•••••';
 
 /** The mean advance of a character in a formatted amount, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.58;
-
-export function useAreAmountsMasked(): boolean {
-  return useAppSelector((state) => state.preferences.areAmountsMasked);
-}
-
-/**
- * Returns the function that every client amount and quantity passes through, accessibility
- * labels included. It replaces the text while amounts are hidden.
- */
-export function useAmountMask(): (text: string) => string {
-  const areAmountsMasked = useAreAmountsMasked();
-  return (text) => (areAmountsMasked ? MASK : text);
-}
-
-/** Returns the function that masks the figures in free text while amounts are hidden. */
-export function useFreeTextMask(): (text: string) => string {
-  const maskAmount = useAmountMask();
-  return (text) => maskFigures(text, maskAmount);
-}
 
 export function getChangeColor(change: number | null): ColorRole {
   if (change === null || change === 0) return 'onSurfaceVariant';

@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/theme/metrics';
 import { tones, type Tone } from '@/theme/palettes';
@@ -8,6 +8,7 @@ import { useColors } from '@/theme/themes';
 import { LinkButton } from './buttons';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -28,13 +29,6 @@ interface BannerProps {
   title?: string;
   message?: string | null;
   action?: Action;
-}
-
-/** Reads `message` aloud to a screen reader whenever it changes. */
-export function useAnnouncement(message: string | null | undefined): void {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
 }
 
 export function Banner({ tone, icon, title, message, action }: BannerProps): ReactElement {

@@ -16,10 +16,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { MOTION_DURATION_MS, radii, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/themes';
 
-import { useAnnouncement } from './banner';
 import { Section } from './headings';
 import { useSheetRegistration } from './sheet-host';
 import { useAndroidBack } from './use-android-back';
+import { useAnnouncement } from './use-announcement';
 
 const DISMISS_DRAG_DISTANCE = 80;
 const TIMING = { duration: MOTION_DURATION_MS };

@@ -1,20 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/theme/metrics';
 
 import { Icon } from './icon';
 import { SecondaryText, Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
-
-/** Below this many unscaled points of width, a row's figures no longer fit beside its title. */
-const MIN_TWO_COLUMN_WIDTH = 290;
-
-/** Whether large text leaves too little width for two columns. */
-export function useIsSingleColumn(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_TWO_COLUMN_WIDTH;
-}
+import { useIsSingleColumn } from './use-is-single-column';
 
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/themes';
 
-import { useAnnouncement, type Action } from './banner';
+import type { Action } from './banner';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { TextInput, type TextInputProps } from './text-input';
 import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldAction extends Action {
   icon: IconName;

@@ -4,8 +4,9 @@ import { Snackbar } from 'react-native-paper';
 
 import { radii, sizes } from '@/theme/metrics';
 
-import { useAnnouncement, type Action } from './banner';
+import type { Action } from './banner';
 import { BottomInsetContext } from './bottom-inset-context';
+import { useAnnouncement } from './use-announcement';
 
 interface ToastProps {
   message: string;

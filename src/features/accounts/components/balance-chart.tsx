@@ -2,7 +2,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { FigureText, useAmountMask } from '@/components/ui/amount-text';
+import { useAmountMask } from '@/components/ui/amount-mask';
+import { FigureText } from '@/components/ui/amount-text';
 import { computeChartGeometry, type ChartPoint, type PlottedPoint } from '@/domain/balance-chart';
 import { formatDate } from '@/domain/dates';
 import { formatCents } from '@/domain/money';

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { AmountText, FigureText } from '@/components/ui/amount-text';
-import { useIsSingleColumn } from '@/components/ui/list-row';
 import { SecondaryText, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsSingleColumn } from '@/components/ui/use-is-single-column';
 import { parseOptionalCents } from '@/domain/money';
 import { formatAccountShare, hasPriceMultiplier, isShort } from '@/domain/positions';
 import { spacing } from '@/theme/metrics';

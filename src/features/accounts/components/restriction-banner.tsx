@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { getRestrictionTone } from '@/components/restriction-badge';
-import { useFreeTextMask } from '@/components/ui/amount-text';
+import { useFreeTextMask } from '@/components/ui/amount-mask';
 import { Banner } from '@/components/ui/banner';
 import { RESTRICTION_LABELS } from '@/domain/accounts';
 import { formatDate } from '@/domain/dates';

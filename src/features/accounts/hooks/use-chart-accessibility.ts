@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ViewProps } from 'react-native';
 
-import { useAmountMask } from '@/components/ui/amount-text';
+import { useAmountMask } from '@/components/ui/amount-mask';
 import type { ChartGeometry, ChartPoint } from '@/domain/balance-chart';
 import { formatDate } from '@/domain/dates';
 import { formatCents } from '@/domain/money';

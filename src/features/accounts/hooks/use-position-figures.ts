@@ -1,5 +1,5 @@
 import type { Schemas } from '@/api/types';
-import { useAmountMask } from '@/components/ui/amount-text';
+import { useAmountMask } from '@/components/ui/amount-mask';
 import { formatDecimal, formatPrice, UNKNOWN_VALUE } from '@/domain/numbers';
 
 /** A position's quantity and price as text, masked while amounts are hidden. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '@/components/ui/banner';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { formatMonth, shiftMonth } from '@/domain/date-ranges';
 import { sizes } from '@/theme/metrics';
 

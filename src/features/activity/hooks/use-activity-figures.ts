@@ -1,6 +1,5 @@
 import type { Schemas } from '@/api/types';
-import { useAmountMask } from '@/components/ui/amount-text';
-import { maskFigures } from '@/domain/activity';
+import { useFreeTextMask } from '@/components/ui/amount-mask';
 import { parseOptionalCents, type Cents } from '@/domain/money';
 import type { ColorRole } from '@/theme/palettes';
 
@@ -11,12 +10,12 @@ interface ActivityFigures {
 }
 
 export function useActivityFigures(activity: Schemas['Activity']): ActivityFigures {
-  const maskAmount = useAmountMask();
+  const maskFreeText = useFreeTextMask();
   const cents = parseOptionalCents(activity.amount);
   // Money that leaves the account is not a loss, so it has a sign but no color.
   const color = cents !== null && cents > 0 ? 'gain' : 'onSurface';
   return {
-    description: maskFigures(activity.description, maskAmount),
+    description: maskFreeText(activity.description),
     amountProps: { cents, isChange: true, color },
   };
 }

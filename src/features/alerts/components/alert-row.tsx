@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { AmountText, useFreeTextMask } from '@/components/ui/amount-text';
+import { useFreeTextMask } from '@/components/ui/amount-mask';
+import { AmountText } from '@/components/ui/amount-text';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';

@@ -2,7 +2,8 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AmountText, ChangeText, useAmountMask } from '@/components/ui/amount-text';
+import { useAmountMask } from '@/components/ui/amount-mask';
+import { AmountText, ChangeText } from '@/components/ui/amount-text';
 import { GroupHeading, Overline } from '@/components/ui/headings';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { RestrictionBadge } from '@/components/restriction-badge';
-import { useAmountMask, useFreeTextMask } from '@/components/ui/amount-text';
+import { useAmountMask, useFreeTextMask } from '@/components/ui/amount-mask';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { SecondaryText } from '@/components/ui/text';

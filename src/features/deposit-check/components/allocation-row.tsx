@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useFreeTextMask } from '@/components/ui/amount-text';
+import { useFreeTextMask } from '@/components/ui/amount-mask';
 import { Icon } from '@/components/ui/icon';
-import { useIsSingleColumn } from '@/components/ui/list-row';
 import { MAX_FONT_SCALE, SecondaryText, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsSingleColumn } from '@/components/ui/use-is-single-column';
 import { formatAccountName } from '@/domain/accounts';
 import type { DraftAllocation } from '@/domain/deposit-draft';
 import { isRetirementAccount } from '@/domain/deposit-rules';

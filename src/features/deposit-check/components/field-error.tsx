@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useAnnouncement } from '@/components/ui/banner';
 import { Text, type TextProps } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 
 interface FieldErrorProps extends TextProps {
   message: string | undefined;

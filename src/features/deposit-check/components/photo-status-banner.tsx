@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Banner, useAnnouncement } from '@/components/ui/banner';
+import { Banner } from '@/components/ui/banner';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { formatMaskedNumber } from '@/domain/accounts';
 import type { CropProblem } from '@/domain/check-crop';
 import type { CheckSide } from '@/domain/deposit-draft';

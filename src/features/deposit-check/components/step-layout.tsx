@@ -1,10 +1,10 @@
 import { useIsFocused, useNavigation } from 'expo-router';
 import { useEffect, type ComponentProps, type ReactElement } from 'react';
 
-import { useAnnouncement } from '@/components/ui/banner';
 import { ScreenLayout } from '@/components/ui/screen-layout';
 import { SecondaryText } from '@/components/ui/text';
 import { useAndroidBack } from '@/components/ui/use-android-back';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useClients } from '@/queries/clients';
 
 const STEP_COUNT = 3;

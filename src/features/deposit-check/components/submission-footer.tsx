@@ -1,8 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, useAnnouncement, type Action } from '@/components/ui/banner';
+import { Banner, type Action } from '@/components/ui/banner';
 import { ActionButton } from '@/components/ui/buttons';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { CheckSide, DepositDraft } from '@/domain/deposit-draft';
 import { formatCents } from '@/domain/money';
 import { parseTypedAmount } from '@/domain/typed-amount';

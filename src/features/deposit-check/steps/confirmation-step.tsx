@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AllocationList } from '@/components/allocation-list';
 import { MainAmountText } from '@/components/ui/amount-text';
-import { Banner, useAnnouncement } from '@/components/ui/banner';
+import { Banner } from '@/components/ui/banner';
 import { ActionButton } from '@/components/ui/buttons';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';
@@ -12,6 +12,7 @@ import { DetailRow } from '@/components/ui/list-row';
 import { ScreenLayout } from '@/components/ui/screen-layout';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useDependencies } from '@/device/dependencies';
 import { parseCents } from '@/domain/money';
 import type { Receipt } from '@/queries/deposit-submission';

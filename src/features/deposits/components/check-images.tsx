@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { useAreAmountsMasked } from '@/components/ui/amount-text';
+import { useAreAmountsMasked } from '@/components/ui/amount-mask';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Icon } from '@/components/ui/icon';
 import { SecondaryText } from '@/components/ui/text';

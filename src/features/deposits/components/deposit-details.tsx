@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { AllocationList } from '@/components/allocation-list';
-import { MainAmountText, useFreeTextMask } from '@/components/ui/amount-text';
+import { useFreeTextMask } from '@/components/ui/amount-mask';
+import { MainAmountText } from '@/components/ui/amount-text';
 import { Banner } from '@/components/ui/banner';
 import { Overline, Section } from '@/components/ui/headings';
 import { ListGroup } from '@/components/ui/list-group';

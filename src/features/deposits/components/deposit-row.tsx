@@ -2,7 +2,8 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { AmountText, useFreeTextMask } from '@/components/ui/amount-text';
+import { useFreeTextMask } from '@/components/ui/amount-mask';
+import { AmountText } from '@/components/ui/amount-text';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { formatClientNames } from '@/domain/deposits';
