@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -13,6 +12,7 @@ import { ScreenLayout } from '@/components/ui/screen-layout';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { SecondaryText, Text } from '@/components/ui/text';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
+import { createFormResolver } from '@/domain/form-resolver';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectIsUnlockable } from '@/store/session';
 import { startSignIn } from '@/store/sign-in';
@@ -48,7 +48,7 @@ export function SignInScreen(): ReactElement {
   const { isPending, error, runAction } = useAsyncAction();
   const { control, handleSubmit, reset, setFocus } = useForm<LoginRequest>({
     defaultValues: { userId: '', password: '' },
-    resolver: yupResolver(loginSchema),
+    resolver: createFormResolver(loginSchema),
   });
 
   const submitForm = handleSubmit((request) =>

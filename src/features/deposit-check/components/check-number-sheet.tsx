@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { ActionButton } from '@/components/ui/buttons';
 import { TextField } from '@/components/ui/text-field';
 import { checkNumberSchema } from '@/domain/deposit-schema';
+import { createFormResolver } from '@/domain/form-resolver';
 import { spacing } from '@/theme/metrics';
 
 interface CheckNumberSheetProps {
@@ -27,7 +27,7 @@ export function CheckNumberSheet(props: CheckNumberSheetProps): ReactElement {
 function CheckNumberForm({ checkNumber, onSave, onDismiss }: CheckNumberSheetProps): ReactElement {
   const { control, handleSubmit } = useForm({
     defaultValues: { checkNumber: checkNumber ?? '' },
-    resolver: yupResolver(checkNumberSchema),
+    resolver: createFormResolver(checkNumberSchema),
   });
   const { field, fieldState } = useController({ control, name: 'checkNumber' });
   const saveCheckNumber = handleSubmit((values) => {

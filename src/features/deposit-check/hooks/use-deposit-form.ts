@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useMemo } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 
@@ -9,6 +8,7 @@ import {
   type AmountsFormValues,
   type DepositConstraints,
 } from '@/domain/deposit-schema';
+import { createFormResolver } from '@/domain/form-resolver';
 import { parseCents } from '@/domain/money';
 import { useClients } from '@/queries/clients';
 import { useDepositSchedule } from '@/queries/deposit-schedule';
@@ -44,7 +44,7 @@ export function useDepositForm({ draft, updateDraft }: DraftEditor): DepositForm
   const { checkAmountText, allocations } = draft;
   const { formState, handleSubmit, setValue, trigger } = useForm<AmountsFormValues>({
     defaultValues: { checkAmountText, allocations },
-    resolver: yupResolver(createAmountsSchema(constraints)),
+    resolver: createFormResolver(createAmountsSchema(constraints)),
   });
   const { errors, isSubmitted } = formState;
 
