@@ -4,6 +4,10 @@ import { createNativeCrashReporter } from '@/device/native/crash-reporter';
 
 const mockSendEnvelope = jest.fn();
 
+// The SDK must start without the modules that metro.config.js leaves out of the bundle.
+jest.mock('@sentry-internal/replay', () => ({}));
+jest.mock('@sentry-internal/replay-canvas', () => ({}));
+
 // The real SDK, with a transport that sends nothing.
 jest.mock('@sentry/react-native', () => {
   // The SDK starts intervals that it never clears, which would keep Jest from exiting.
@@ -19,18 +23,27 @@ jest.mock('@sentry/react-native', () => {
   return { ...sdk, init: jest.fn(init) };
 });
 
-const PLANTED_VALUES = {
+const PERSONAL_DATA = {
   name: 'Marguerite Okonkwo',
   phone: '4155550142',
   email: 'marguerite@example.com',
   accountNumber: '88231907',
   image: 'data:image/jpeg;base64,/9j/4AAQSkZJRg',
 };
+const PERSONAL_TEXT = Object.values(PERSONAL_DATA).join('\n');
+const PERSONAL_DATA_PATTERN = /marguerite|4155550142|88231907|4AAQSkZJRg/i;
 
 async function reportAndFlush(error) {
   createNativeCrashReporter().reportError(error);
   await Sentry.flush();
   return mockSendEnvelope.mock.calls.map(([envelope]) => envelope);
+}
+
+async function reportAndGetException(error) {
+  const [envelope] = await reportAndFlush(error);
+  const [, [eventItem]] = envelope;
+  const [, event] = eventItem;
+  return event.exception.values[0];
 }
 
 beforeEach(() => {
@@ -54,55 +67,64 @@ test('without a DSN the SDK is not started', () => {
   expect(Sentry.init).not.toHaveBeenCalled();
 });
 
-test('native crash handling and session tracking are off', () => {
+test('native crash handling is off', () => {
   createNativeCrashReporter();
 
-  expect(Sentry.getClient().getOptions()).toMatchObject({
-    enableNative: false,
-    enableAutoSessionTracking: false,
-  });
+  expect(Sentry.getClient().getOptions().enableNative).toBe(false);
 });
 
-const plantedText = Object.values(PLANTED_VALUES).join('\n');
+test('session tracking is off', () => {
+  createNativeCrashReporter();
+
+  expect(Sentry.getClient().getOptions().enableAutoSessionTracking).toBe(false);
+});
 
 test.each([
-  ['a message', new Error(plantedText)],
+  ['a message', new Error(PERSONAL_TEXT)],
   [
     'a message line that looks like a frame',
-    new Error(`Failed\n${PLANTED_VALUES.name}@/account:${PLANTED_VALUES.accountNumber}`),
+    new Error(`Failed\n${PERSONAL_DATA.name}@/account:${PERSONAL_DATA.accountNumber}`),
   ],
-  ['a cause', new Error('Failed', { cause: new Error(plantedText) })],
-  ['an error’s properties', Object.assign(new Error('Failed'), PLANTED_VALUES)],
-  ['a thrown object', PLANTED_VALUES],
-  ['a thrown string', plantedText],
-])('personal data in %s and in the scope does not reach Sentry', async (_name, error) => {
-  Sentry.getCurrentScope()
-    .setUser({ email: PLANTED_VALUES.email })
-    .setTags(PLANTED_VALUES)
-    .setExtras(PLANTED_VALUES)
-    .setContext('client', PLANTED_VALUES)
-    .addBreadcrumb({ message: plantedText })
-    .addAttachment({ filename: PLANTED_VALUES.name, data: PLANTED_VALUES.image });
-
+  ['a cause', new Error('Failed', { cause: new Error(PERSONAL_TEXT) })],
+  ['an error’s properties', Object.assign(new Error('Failed'), PERSONAL_DATA)],
+  ['a thrown object', PERSONAL_DATA],
+  ['a thrown string', PERSONAL_TEXT],
+])('personal data in %s does not reach Sentry', async (_name, error) => {
   const envelopes = await reportAndFlush(error);
 
   expect(envelopes).toHaveLength(1);
-  expect(JSON.stringify(envelopes)).not.toMatch(/marguerite|4155550142|88231907|4AAQSkZJRg/i);
+  expect(JSON.stringify(envelopes)).not.toMatch(PERSONAL_DATA_PATTERN);
 });
 
-test('a report keeps the error’s type and position in the bundle', async () => {
-  const error = new TypeError('Failed');
-  error.stack = 'TypeError: Failed\n    at renderRow (app:///main.jsbundle:1:2048)';
+test('personal data in the scope does not reach Sentry', async () => {
+  Sentry.getCurrentScope()
+    .setUser({ email: PERSONAL_DATA.email })
+    .setTags(PERSONAL_DATA)
+    .setExtras(PERSONAL_DATA)
+    .setContext('client', PERSONAL_DATA)
+    .addBreadcrumb({ message: PERSONAL_TEXT })
+    .addAttachment({ filename: PERSONAL_DATA.name, data: PERSONAL_DATA.image });
 
-  const [[, [[, event]]]] = await reportAndFlush(error);
+  const envelopes = await reportAndFlush(new Error('Failed'));
 
-  expect(event.exception.values).toMatchObject([
-    {
-      type: 'TypeError',
-      stacktrace: {
-        frames: [{ function: 'renderRow', filename: expect.stringMatching(/bundle$/), lineno: 1 }],
-      },
-    },
+  expect(envelopes).toHaveLength(1);
+  expect(JSON.stringify(envelopes)).not.toMatch(PERSONAL_DATA_PATTERN);
+});
+
+test('a report keeps the error’s type', async () => {
+  const { type } = await reportAndGetException(new TypeError('Failed'));
+
+  expect(type).toBe('TypeError');
+});
+
+test('a report keeps the error’s position in the bundle', async () => {
+  const error = new Error('Failed');
+  error.stack = 'Error: Failed\n    at renderRow (app:///main.jsbundle:1:2048)';
+
+  const { stacktrace } = await reportAndGetException(error);
+
+  expect(stacktrace.frames).toMatchObject([
+    { function: 'renderRow', filename: expect.stringMatching(/bundle$/), lineno: 1 },
   ]);
 });
 
