@@ -8,6 +8,10 @@ import { after, before, describe, test } from 'node:test';
 
 import testLogins from '../dev/test-logins.json';
 
+const MAX_ANDROID_BUNDLE_BYTES = 6_250_000;
+// The Hermes compiler has no Linux build for Arm.
+const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
+
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'repbook-export-'));
 
 function readOutput(relativePath) {
@@ -23,9 +27,7 @@ function listSources(platform) {
 }
 
 before(() => {
-  // The Hermes compiler has no Linux build for Arm.
-  const bytecodeFlags =
-    process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  const bytecodeFlags = HAS_HERMES_COMPILER ? [] : ['--no-bytecode'];
   execFileSync(
     'npx',
     ['expo', 'export', '--source-maps', '--output-dir', outputDirectory, ...bytecodeFlags],
@@ -35,11 +37,19 @@ before(() => {
 
 after(() => rmSync(outputDirectory, { recursive: true }));
 
+test('the Android bundle is within its size limit', { skip: !HAS_HERMES_COMPILER }, (context) => {
+  const byteCount = readOutput(getBundlePath('android')).length;
+  context.diagnostic(`${byteCount} bytes`);
+
+  assert.ok(
+    byteCount <= MAX_ANDROID_BUNDLE_BYTES,
+    `The bundle has ${byteCount} bytes; the limit is ${MAX_ANDROID_BUNDLE_BYTES}.`,
+  );
+});
+
 for (const platform of ['ios', 'android']) {
   describe(`${platform} bundle`, () => {
-    test('contains the native adapters', (context) => {
-      context.diagnostic(`${readOutput(getBundlePath(platform)).length} bytes`);
-
+    test('contains the native adapters', () => {
       assert.ok(listSources(platform).includes('/src/device/native/dependencies.ts'));
     });
 
