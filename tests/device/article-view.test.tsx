@@ -45,12 +45,23 @@ test('a first URL that is not HTTPS fails without loading', async () => {
   expect(onError).toHaveBeenCalled();
 });
 
-test('a redirect to HTTP fails the article', async () => {
+test.each([
+  ['iOS', { isTopFrame: true }],
+  ['Android', {}],
+])('a redirect to HTTP, as %s reports it, fails the article', async (_platform, fields) => {
   const webView = await renderWebView();
 
-  webView.onShouldStartLoadWithRequest({ url: 'http://example.com/story', isTopFrame: true });
+  webView.onShouldStartLoadWithRequest({ url: 'http://example.com/story', ...fields });
 
   expect(onError).toHaveBeenCalled();
+});
+
+test('an HTTP frame in a loading article leaves it open', async () => {
+  const webView = await renderWebView();
+
+  webView.onShouldStartLoadWithRequest({ url: 'http://example.com/frame', isTopFrame: false });
+
+  expect(onError).not.toHaveBeenCalled();
 });
 
 test('an HTTP link in a loaded article leaves it open', async () => {

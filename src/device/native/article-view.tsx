@@ -16,9 +16,11 @@ function NativeArticleView({ url, onProgress, onError }: ArticleViewProps): Reac
     if (!isAllowed) onError();
   }, [isAllowed, onError]);
 
-  function shouldStartLoad(request: { url: string; isTopFrame: boolean }): boolean {
+  function shouldStartLoad(request: { url: string; isTopFrame?: boolean }): boolean {
+    // Android omits `isTopFrame`, and reports HTTP requests of the top frame only.
+    const { isTopFrame = true } = request;
     // Blocking the article's own redirect to HTTP leaves a blank page and raises no error.
-    const isPageRedirect = !hasLoaded.current && request.isTopFrame;
+    const isPageRedirect = !hasLoaded.current && isTopFrame;
     if (isPageRedirect && request.url.startsWith('http:')) onError();
     return isHttpsUrl(request.url);
   }
