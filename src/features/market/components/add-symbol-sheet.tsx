@@ -24,11 +24,21 @@ interface AddSymbolSheetProps {
   onDismiss: () => void;
 }
 
-export function AddSymbolSheet({
-  watchlist,
-  editor,
-  onDismiss,
-}: AddSymbolSheetProps): ReactElement {
+export function AddSymbolSheet(props: AddSymbolSheetProps): ReactElement {
+  return (
+    <BottomSheet
+      title="Add a symbol"
+      accessory={<LinkButton label="Cancel" onPress={props.onDismiss} />}
+      isFullHeight
+      onDismiss={props.onDismiss}
+    >
+      <AddSymbolForm {...props} />
+    </BottomSheet>
+  );
+}
+
+// The state is inside the sheet because a portal passes new props on late, which moves the caret.
+function AddSymbolForm({ watchlist, editor, onDismiss }: AddSymbolSheetProps): ReactElement {
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const heldSymbols = useHeldSymbols().data?.values() ?? [];
@@ -43,12 +53,7 @@ export function AddSymbolSheet({
   }
 
   return (
-    <BottomSheet
-      title="Add a symbol"
-      accessory={<LinkButton label="Cancel" onPress={onDismiss} />}
-      isFullHeight
-      onDismiss={onDismiss}
-    >
+    <>
       <TextField
         label="Symbol"
         icon="magnify"
@@ -84,7 +89,7 @@ export function AddSymbolSheet({
         </ListGroup>
       </ScrollView>
       <ActionButton label="Add to watchlist" onPress={() => void submitSymbol(text)} />
-    </BottomSheet>
+    </>
   );
 }
 
