@@ -6,11 +6,6 @@ import { device, launchSignedIn } from './application';
 
 const ADVISOR_ID = '1';
 
-/** 50 distinct symbols: "AA", "AB" and so on. */
-export const FULL_WATCHLIST = [...'ABCDE'].flatMap((first) =>
-  [...'ABCDEFGHIJ'].map((second) => first + second),
-);
-
 export async function launchWithWatchlist(symbols, url = '/market') {
   await writeWatchlist(device.keyValueStore, ADVISOR_ID, symbols);
   await launchSignedIn(url);

@@ -5,6 +5,7 @@ import { RefreshErrorBanner } from '@/components/ui/query-content';
 import { ScreenLayout } from '@/components/ui/screen-layout';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { Text } from '@/components/ui/text';
+import { normalizeSymbolInput } from '@/domain/watchlist';
 import { useHeldSymbols, useHolders } from '@/queries/holdings';
 import { useNews } from '@/queries/news';
 import { useLatestQuotes, useMarketIndices, useQuotePolling } from '@/queries/quotes';
@@ -33,7 +34,7 @@ export function QuoteScreen({ symbol }: { symbol: string }): ReactElement {
   const description = useHeldSymbols().data?.get(symbol)?.description;
   // An index opens from its card on Market, which has already loaded the list.
   const indices = useMarketIndices({ isPolling: false }).data;
-  const marketIndex = indices?.items.find((item) => item.symbol === symbol);
+  const marketIndex = indices?.items.find((item) => normalizeSymbolInput(item.symbol) === symbol);
   const showsHolders = !marketIndex || Boolean(holders.data?.length);
 
   function renderQuote(): ReactElement {
