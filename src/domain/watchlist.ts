@@ -2,7 +2,7 @@ import type { Schemas } from '@/api/types';
 
 import { isTickerSymbol, normalizeSymbol } from './securities';
 
-export const MAX_WATCHLIST_LENGTH = 50;
+const MAX_WATCHLIST_LENGTH = 50;
 
 /** " brk-b " gives "BRK.B". */
 export function normalizeSymbolInput(text: string): string {
@@ -13,7 +13,7 @@ export function isWatchableSymbol(symbol: string): boolean {
   return isTickerSymbol(symbol) && /[A-Z]/.test(symbol);
 }
 
-/** Returns why the normalized `symbol` cannot join `watchlist`, or null if it can. */
+/** Returns why the normalized `symbol` cannot be added to `watchlist`, or null if it can. */
 export function validateNewSymbol(watchlist: readonly string[], symbol: string): string | null {
   if (symbol === '') return 'Enter a symbol.';
   if (!isWatchableSymbol(symbol)) return 'Use 1 to 10 letters or dots, like AAPL or BRK.B.';
@@ -24,7 +24,7 @@ export function validateNewSymbol(watchlist: readonly string[], symbol: string):
   return null;
 }
 
-/** Returns `watchlist` unchanged if `symbol` cannot join it. */
+/** Returns `watchlist` unchanged if `validateNewSymbol` rejects `symbol`. */
 export function insertSymbol(
   watchlist: string[],
   symbol: string,

@@ -18,7 +18,7 @@ import { useRecentDeposits } from './deposits';
 const ALERTS_QUERY_KEY = ['alerts'];
 const DISMISSED_QUERY_KEY = ['dismissed-alerts'];
 
-/** The tab's count never remounts, so only an interval brings in a new import's alerts. */
+/** The tab's count never remounts, so only an interval fetches a new import's alerts. */
 const REFETCH_INTERVAL_MS = 5 * 60 * 1000;
 
 export function useAlerts(): DataQuery<Schemas['Alert'][]> {
@@ -35,7 +35,8 @@ export function useRefetchAlertsOnRejection(): void {
   const queryClient = useQueryClient();
   const deposits = useRecentDeposits().data?.items ?? [];
   const rejectedIds = deposits
-    .flatMap(({ id, status }) => (status === 'Rejected' ? id : []))
+    .filter(({ status }) => status === 'Rejected')
+    .map(({ id }) => id)
     .join();
   useEffect(() => {
     if (rejectedIds) void queryClient.invalidateQueries({ queryKey: ALERTS_QUERY_KEY });

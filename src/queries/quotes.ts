@@ -28,7 +28,7 @@ function storeQuotes(
   symbols: string[],
   update: QuoteUpdate,
 ): void {
-  // A cancelled request says nothing about the feed.
+  // An aborted request is not a feed failure.
   if (signal.aborted) return;
   client.setQueryData<QuotesBySymbol>(LATEST_QUOTES_KEY, (quotes = {}) =>
     mergeQuotes(quotes, symbols, update),

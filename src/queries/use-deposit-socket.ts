@@ -5,7 +5,7 @@ import { useDependencies } from '@/device/dependencies';
 import type { DepositStatusEvent } from '@/device/socket';
 import { useIsOffline } from '@/store/connectivity';
 import { useAppDispatch } from '@/store/hooks';
-import { fetchAccessToken } from '@/store/session';
+import { fetchAccessToken } from '@/store/session-lifecycle';
 
 import { DEPOSITS_QUERY_KEY } from './deposits';
 

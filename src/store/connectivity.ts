@@ -7,7 +7,7 @@ export const connectivitySlice = createSlice({
   initialState: { isDeviceConnected: true, isServerReachable: true },
   reducers: {
     setDeviceConnected(state, action: PayloadAction<boolean>) {
-      // Failures on the previous connection say nothing about a new one.
+      // Failures on the previous connection do not apply to a new one.
       if (action.payload && !state.isDeviceConnected) state.isServerReachable = true;
       state.isDeviceConnected = action.payload;
     },

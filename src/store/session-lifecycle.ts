@@ -91,7 +91,7 @@ export function lockSession(): AppThunk {
   };
 }
 
-/** Never rejects: a session that the server did not hear about locks after its timeout. */
+/** Never rejects: if the request fails, the server locks the session at its timeout. */
 export function revokeSession(refreshToken: string): AppThunk {
   return async (_dispatch, _getState, { publicApi }) => {
     const headers = createBearerHeader(refreshToken);
@@ -150,5 +150,17 @@ export function sendHeartbeat(): AppThunk {
     if (getState().session.status !== 'active') return;
     // The API client handles a refusal, and the next heartbeat replaces a lost one.
     await Promise.all([dispatch(saveSession()), api.post('/auth/heartbeat').catch(() => {})]);
+  };
+}
+
+/**
+ * Resolves with an access token that the server has just accepted, for a connection that does not
+ * go through the API client. Rejects with an `ApiError` when offline, locked or signed out.
+ */
+export function fetchAccessToken(): AppThunk<string> {
+  return async (_dispatch, _getState, { api }) => {
+    const { accessToken } = (await api.get('/me')).config;
+    if (!accessToken) throw new Error('fetchAccessToken requires an active session');
+    return accessToken;
   };
 }

@@ -4,10 +4,12 @@ import type { Schemas } from '@/api/types';
 import type { ClockReading } from '@/domain/session-limits';
 
 import { useAppSelector } from './hooks';
-import type { AppState, AppThunk } from './store';
+import type { AppState } from './store';
 
 export type EndReason =
   'signOut' | 'expired' | 'revoked' | 'clockRolledBack' | 'biometricsChanged' | 'unlockRefused';
+
+export type CloseReason = EndReason | 'inactivity';
 
 /** A session that is active or locked. Its secrets are in `Credentials`. */
 export interface Session {
@@ -26,7 +28,7 @@ interface SessionState {
   status: 'restoring' | 'signedOut' | 'locked' | 'active';
   current: Session | null;
   /** Why the session locked or ended. Null at launch. */
-  closeReason: EndReason | 'inactivity' | null;
+  closeReason: CloseReason | null;
   /** The newest sign-in or step-up challenge. */
   challenge: PendingChallenge | null;
   /** Set while the biometric opt-in awaits an answer. */
@@ -91,18 +93,6 @@ export const sessionActions = sessionSlice.actions;
 
 export function selectIsUnlockable({ session }: AppState): boolean {
   return session.status === 'locked' && session.current?.canUnlock === true;
-}
-
-/**
- * Resolves with an access token that the server has just accepted, for a connection that does not
- * go through the API client. Rejects with an `ApiError` when offline, locked or signed out.
- */
-export function fetchAccessToken(): AppThunk<string> {
-  return async (_dispatch, _getState, { api }) => {
-    const { accessToken } = (await api.get('/me')).config;
-    if (!accessToken) throw new Error('fetchAccessToken requires an active session');
-    return accessToken;
-  };
 }
 
 /** The current session, for screens that a route guard shows only while there is one. */

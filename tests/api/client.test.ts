@@ -6,8 +6,7 @@ import { advanceWallClock } from '@tests/support/session';
 import { createApplication } from '@/application';
 import { updateProfile } from '@/store/advisor-profile';
 import { completeStepUp } from '@/store/biometric-unlock';
-import { fetchAccessToken } from '@/store/session';
-import { endSession } from '@/store/session-lifecycle';
+import { endSession, fetchAccessToken } from '@/store/session-lifecycle';
 import { completeSignIn, startSignIn } from '@/store/sign-in';
 
 const EXPIRED_TOKEN = { status: 401, code: 'invalid_token' };

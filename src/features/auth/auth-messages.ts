@@ -1,7 +1,7 @@
 import { ApiError, getErrorMessage } from '@/api/errors';
 import { BiometricError } from '@/device/biometrics';
 import { describeBiometricFailure, type BiometricMethod } from '@/domain/biometrics';
-import type { EndReason } from '@/store/session';
+import type { CloseReason } from '@/store/session';
 
 const MESSAGES_BY_ERROR_CODE: Record<string, string> = {
   invalid_credentials: 'Invalid credentials',
@@ -12,7 +12,7 @@ const MESSAGES_BY_ERROR_CODE: Record<string, string> = {
   second_factor_stale: 'Your code is more than 5 minutes old. Turn this on in Settings instead.',
 };
 
-export const CLOSE_REASON_MESSAGES: Record<EndReason | 'inactivity', string | null> = {
+export const CLOSE_REASON_MESSAGES: Record<CloseReason, string | null> = {
   signOut: null,
   inactivity: 'Your session timed out. Sign in to continue.',
   expired: 'Sessions end after 12 hours. Sign in again.',
@@ -22,10 +22,6 @@ export const CLOSE_REASON_MESSAGES: Record<EndReason | 'inactivity', string | nu
     'The faces or fingerprints on this phone changed, so biometric unlock is off. Sign in with your password and a code.',
   unlockRefused: 'Biometric unlock was reset. Sign in with your password and a code.',
 };
-
-export function isExpectedError(error: unknown): boolean {
-  return error instanceof ApiError || error instanceof BiometricError;
-}
 
 export function getAuthErrorMessage(error: unknown, method: BiometricMethod = 'other'): string {
   if (error instanceof BiometricError) return describeBiometricFailure(error.failure, method);

@@ -35,7 +35,7 @@ export function QuoteScreen({ symbol }: { symbol: string }): ReactElement {
   // An index opens from its card on Market, which has already loaded the list.
   const indices = useMarketIndices({ isPolling: false }).data;
   const marketIndex = indices?.items.find((item) => normalizeSymbolInput(item.symbol) === symbol);
-  const showsHolders = !marketIndex || Boolean(holders.data?.length);
+  const shouldShowHolders = !marketIndex || Boolean(holders.data?.length);
 
   function renderQuote(): ReactElement {
     if (hasQuote) {
@@ -63,7 +63,7 @@ export function QuoteScreen({ symbol }: { symbol: string }): ReactElement {
       >
         {description ? <Text variant="titleLarge">{description}</Text> : null}
         {renderQuote()}
-        {showsHolders && <TopHolders symbol={symbol} query={holders} />}
+        {shouldShowHolders && <TopHolders symbol={symbol} query={holders} />}
         <NewsSection title={marketIndex ? 'News' : 'Company news'} query={news} />
       </ScreenScrollView>
       {toast}

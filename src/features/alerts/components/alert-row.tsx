@@ -28,14 +28,14 @@ export function AlertRow({ item, onDismiss }: AlertRowProps): ReactElement {
   const router = useRouter();
   const isNarrow = useIsNarrowWindow();
   const { primary, surface } = useColors();
-  const { gesture, rowStyle, backdropStyle, isAtRest } = useDismissGesture(onDismiss);
+  const { gesture, rowStyle, backdropStyle, isOffsetZero } = useDismissGesture(onDismiss);
   const maskFreeText = useFreeTextMask();
   const { figure, reason } = item;
   const details = reason ? [maskFreeText(reason), ...item.details] : item.details;
 
   function openAlert(): void {
     // A mouse drag ends in a click, because the row moves with the pointer.
-    if (isAtRest()) router.push(item.href);
+    if (isOffsetZero()) router.push(item.href);
   }
 
   return (

@@ -21,7 +21,7 @@ interface DismissGesture {
   gesture: PanGesture;
   rowStyle: AnimatedStyle<ViewStyle>;
   backdropStyle: AnimatedStyle<ViewStyle>;
-  isAtRest: () => boolean;
+  isOffsetZero: () => boolean;
 }
 
 /** A swipe to the left that slides a row out, then calls `onDismiss`. */
@@ -50,6 +50,6 @@ export function useDismissGesture(onDismiss: () => void): DismissGesture {
     gesture,
     rowStyle: useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] })),
     backdropStyle: useAnimatedStyle(() => ({ opacity: offset.get() < 0 ? 1 : 0 })),
-    isAtRest: () => offset.get() === 0,
+    isOffsetZero: () => offset.get() === 0,
   };
 }

@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 
+import { ApiError } from '@/api/errors';
+import { BiometricError } from '@/device/biometrics';
 import { useDependencies } from '@/device/dependencies';
 
-import { isExpectedError } from '../auth-messages';
-
-export interface AsyncAction {
+interface AsyncAction {
   isPending: boolean;
   /** What the last action rejected with, or null. */
   error: unknown;
@@ -26,7 +26,8 @@ export function useAsyncAction(): AsyncAction {
       await action();
       setState({ isPending: false, error: null });
     } catch (error) {
-      if (!isExpectedError(error)) crashReporter.reportError(error);
+      const isExpected = error instanceof ApiError || error instanceof BiometricError;
+      if (!isExpected) crashReporter.reportError(error);
       haptics.playError();
       setState({ isPending: false, error });
     }

@@ -10,7 +10,7 @@ import { Overline, Section } from '@/components/ui/headings';
 import { SecondaryText } from '@/components/ui/text';
 import { sumDecimals } from '@/domain/decimals';
 import { parseOptionalCents } from '@/domain/money';
-import { formatCount } from '@/domain/numbers';
+import { formatHolderCount } from '@/domain/securities';
 import { useHeldSymbols } from '@/queries/holdings';
 import { spacing } from '@/theme/metrics';
 
@@ -31,7 +31,7 @@ export function HoldersSummary({ symbol, holders, action }: HoldersSummaryProps)
         <SecondaryText>{description || symbol}</SecondaryText>
       </Card>
       <Section
-        title={`Held by ${formatCount(holders.length, 'client')}`}
+        title={formatHolderCount(holders.length)}
         accessory={action && <LinkButton {...action} />}
       />
     </>

@@ -14,7 +14,7 @@ interface SectionNoticeProps {
   onRetry?: () => Promise<unknown>;
 }
 
-/** Takes the place of one section's content while the rest of the screen stays usable. */
+/** Replaces one section's content while the rest of the screen stays usable. */
 export function SectionNotice({ icon, message, onRetry }: SectionNoticeProps): ReactElement {
   return (
     <Card style={styles.card}>

@@ -15,7 +15,7 @@ export const DRAG_DELAY_MS = 300;
 /** A pan that activated before a row's long press would block pull-to-refresh on Android. */
 const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
 
-/** Well past the list's 200 ms drop animation, after which it calls `onReorder`. */
+/** Longer than the list's 200 ms drop animation, after which it calls `onReorder`. */
 const REORDER_TIMEOUT_MS = 600;
 
 interface RowDragging {
