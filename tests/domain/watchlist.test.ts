@@ -33,8 +33,11 @@ describe('validateNewSymbol', () => {
     expect(validateNewSymbol([], '')).toBe('Enter a symbol.');
   });
 
-  test('accepts the 50th symbol and refuses the 51st', () => {
+  test('accepts the 50th symbol', () => {
     expect(validateNewSymbol(buildWatchlist(49), 'AAPL')).toBeNull();
+  });
+
+  test('refuses the 51st symbol', () => {
     expect(validateNewSymbol(buildWatchlist(50), 'AAPL')).toMatch('full at 50 symbols');
   });
 });
@@ -53,8 +56,16 @@ describe('suggestSymbols', () => {
   const listSuggestions = (searchText) =>
     suggestSymbols(heldSymbols, ['MSFT'], searchText).map(({ symbol }) => symbol);
 
-  test('ranks by client count, without watched symbols or CUSIPs', () => {
+  test('ranks by client count', () => {
     expect(listSuggestions('')).toEqual(['VTI', 'AAPL']);
+  });
+
+  test('omits a watched symbol', () => {
+    expect(listSuggestions('MSFT')).toEqual([]);
+  });
+
+  test('omits a CUSIP', () => {
+    expect(listSuggestions('Treasury')).toEqual([]);
   });
 
   test.each(['vt', 'total st'])('"%s" matches the start of a symbol or a word', (searchText) => {

@@ -5,7 +5,7 @@ import { createDraft } from '@/domain/deposit-draft';
 import { createDraftStore } from '@/storage/draft-store';
 import { restoreSession } from '@/store/session-lifecycle';
 
-async function restoreStatus() {
+async function getStatusAfterLaunch() {
   const { store } = createApplication(device);
   await store.dispatch(restoreSession());
   return store.getState().session.status;
@@ -42,7 +42,7 @@ test('the first launch after a reinstall empties the keychain', async () => {
     if (!path.startsWith('keychain/')) await device.disk.remove(path);
   }
 
-  expect(await restoreStatus()).toBe('signedOut');
+  expect(await getStatusAfterLaunch()).toBe('signedOut');
   expect(await device.disk.listPaths()).toEqual(['async-storage/device-id.v1']);
 });
 
@@ -50,5 +50,5 @@ test('an unreadable stored session leads to Sign-in', async () => {
   await createSignedInApplication();
   await device.secureStore.setItem('session.v1', '{');
 
-  expect(await restoreStatus()).toBe('signedOut');
+  expect(await getStatusAfterLaunch()).toBe('signedOut');
 });

@@ -136,25 +136,41 @@ describe('the inactivity lock', () => {
     await waitFor(() => expect(api.getRequests('POST /auth/heartbeat')).toHaveLength(1));
   });
 
-  test('locking closes the cache, and unlocking opens it again', async () => {
-    const { cache } = await launchSignedIn('/', { usesBiometrics: true });
-    const readClients = () => cache.getStore().read('/clients');
-    await waitFor(async () => expect(await readClients()).not.toBeNull());
-    await act(() => device.network.setConnected(false));
-    advanceWallClock({ minutes: 10 });
-
-    await touchElement(await findHeading('Clients'));
-    expect(await readClients()).toBeNull();
-
-    await pressButton('Unlock with Face ID');
-    expect(await screen.findByText('Thomas Ellery')).toBeOnTheScreen();
-  });
-
-  test('locking removes the screens and the secrets from memory', async () => {
-    const { credentials } = await launchLocked('cancelled');
+  test('locking removes the screens', async () => {
+    await launchLocked('cancelled');
 
     expect(screen.queryByText('Jordan Whitfield', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('locking removes the secrets from memory', async () => {
+    const { credentials } = await launchLocked('cancelled');
+
     expect(credentials.secrets).toBeNull();
+  });
+});
+
+describe('the offline cache', () => {
+  async function lockWithCachedClients() {
+    const { cache } = await launchSignedIn('/', { usesBiometrics: true });
+    await waitFor(async () => expect(await cache.getStore().read('/clients')).not.toBeNull());
+    await act(() => device.network.setConnected(false));
+    advanceWallClock({ minutes: 10 });
+    await touchElement(await findHeading('Clients'));
+    return cache;
+  }
+
+  test('locking closes it', async () => {
+    const cache = await lockWithCachedClients();
+
+    expect(await cache.getStore().read('/clients')).toBeNull();
+  });
+
+  test('unlocking offline opens it again', async () => {
+    await lockWithCachedClients();
+
+    await pressButton('Unlock with Face ID');
+
+    expect(await screen.findByText('Thomas Ellery')).toBeOnTheScreen();
   });
 });
 
@@ -165,7 +181,7 @@ describe('the privacy cover', () => {
     expect(device.screenPrivacy.isProtected()).toBe(true);
   });
 
-  test('it shows only while the app is away', async () => {
+  test('it shows only while the app is in the background', async () => {
     await launchWithBiometrics();
 
     await act(() => device.lifecycle.setActive(false));
@@ -226,7 +242,7 @@ describe('Unlock', () => {
     expect(screen.queryByText('Disclosures', { includeHiddenElements: true })).toBeNull();
   });
 
-  test('it works offline, and the first request after reconnecting gets a token', async () => {
+  test('after an offline unlock, the first request on reconnecting gets a token', async () => {
     await createSignedInApplication({ usesBiometrics: true });
     api.fail('POST /auth/refresh', { status: 403, code: 'session_locked' });
     device.network.setConnected(false);
@@ -290,14 +306,22 @@ describe('the password fallback', () => {
     expect(await screen.findByText(/Your session timed out/)).toBeOnTheScreen();
   });
 
-  test('after a biometrics change, it revokes the secret and offers the opt-in', async () => {
+  test('after a biometrics change, it revokes the unlock secret', async () => {
+    await launchLocked('cancelled');
+    await device.biometrics.changeEnrollment();
+
+    await signInWithPassword();
+
+    await waitFor(() => expect(api.getRequests('DELETE /auth/biometrics')).toHaveLength(1));
+  });
+
+  test('after a biometrics change, it offers the opt-in', async () => {
     await launchLocked('cancelled');
     await device.biometrics.changeEnrollment();
 
     await signInWithPassword();
 
     expect(await screen.findByText(/This phone’s biometrics changed/)).toBeOnTheScreen();
-    expect(api.getRequests('DELETE /auth/biometrics')).toHaveLength(1);
   });
 
   test('Back returns to Unlock', async () => {

@@ -8,7 +8,7 @@ import { timeoutManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { api, device } from '@tests/support/application';
 import { findTextInRow, launchWithWatchlist } from '@tests/support/market';
-import { findHeading, pressButton } from '@tests/support/session';
+import { findHeading, pressButton, resumeAfter } from '@tests/support/session';
 
 import { lightPalette } from '@/theme/palettes';
 
@@ -42,6 +42,11 @@ function respondWithQuotes(...items) {
   api.respond('GET /market/quotes', buildQuoteList({ items }));
 }
 
+async function openTab(name) {
+  await fireEvent.press(screen.getByRole('tab', { name }));
+  await findHeading(name);
+}
+
 async function launchWithAppleQuote() {
   respondWithQuotes(buildQuote({ time: QUOTE_TIME }));
   await launchWithWatchlist(['AAPL']);
@@ -49,24 +54,45 @@ async function launchWithAppleQuote() {
   await screen.findByText('190.00');
 }
 
-test('shows indices, the watchlist with its source, and news', async () => {
-  await launchWithAppleQuote();
+describe('content', () => {
+  beforeEach(launchWithAppleQuote);
 
-  expect(await findTextInRow('S&P 500', '6,912.40')).toHaveStyle(LIVE_STYLE);
-  expect(await findTextInRow('AAPL', '+1.06%')).toBeVisible();
-  expect(await findTextInRow('AAPL', 'Held by 2 clients')).toBeVisible();
-  expect(screen.getByText('As of 09:42:15 · Sample data')).toBeVisible();
-  expect(await screen.findByText('Treasury yields ease after jobs report')).toBeVisible();
+  test('an index card shows its live value', async () => {
+    expect(await findTextInRow('S&P 500', '6,912.40')).toHaveStyle(LIVE_STYLE);
+  });
+
+  test('a watchlist row shows its change and holder count', async () => {
+    expect(await findTextInRow('AAPL', '+1.06%')).toBeVisible();
+    expect(await findTextInRow('AAPL', 'Held by 2 clients')).toBeVisible();
+  });
+
+  test('the watchlist names the time and source of its quotes', () => {
+    expect(screen.getByText('As of 09:42:15 · Sample data')).toBeVisible();
+  });
+
+  test('the news lists its headlines', async () => {
+    expect(await screen.findByText('Treasury yields ease after jobs report')).toBeVisible();
+  });
 });
 
 describe('polling', () => {
-  test('updates a price every 15 seconds, and re-renders no other row', async () => {
+  test('updates a price every 15 seconds', async () => {
+    await launchWithAppleQuote();
+    respondWithQuotes(buildQuote({ last: '191.25' }));
+
+    await fireQuotePolls();
+
+    expect(await findTextInRow('AAPL', '191.25')).toBeVisible();
+  });
+
+  test('does not re-render a row whose price is unchanged', async () => {
     await launchWithWatchlist(['AAPL', 'MSFT']);
     await screen.findByText('Held by 2 clients');
-    // Each render of a `Text` gives it a new style array.
-    const getRowStyles = () => ['MSFT', '501.77'].map((text) => screen.getByText(text).props.style);
     await screen.findByText('501.77');
-    const [symbolStyle, priceStyle] = getRowStyles();
+    // Each render of a `Text` gives it a new style array.
+    const getStyle = (text) => screen.getByText(text).props.style;
+    const symbolStyle = getStyle('MSFT');
+    const priceStyle = getStyle('501.77');
 
     respondWithQuotes(
       buildQuote({ last: '191.25' }),
@@ -75,20 +101,25 @@ describe('polling', () => {
     await fireQuotePolls();
     await screen.findByText('191.25');
 
-    expect(getRowStyles()[0]).toBe(symbolStyle);
-    expect(getRowStyles()[1]).toBe(priceStyle);
+    expect(getStyle('MSFT')).toBe(symbolStyle);
+    expect(getStyle('501.77')).toBe(priceStyle);
   });
 
-  test('stops on leaving the tab, and resumes at once on return', async () => {
+  test('stops on another tab', async () => {
     await launchWithAppleQuote();
-    expect(getQuotePolls()).not.toEqual([]);
 
-    await fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
-    await findHeading('Settings');
+    await openTab('Settings');
+
     expect(getQuotePolls()).toEqual([]);
+  });
 
+  test('resumes immediately on return to the tab', async () => {
+    await launchWithAppleQuote();
+    await openTab('Settings');
     respondWithQuotes(buildQuote({ last: '191.25' }));
-    await fireEvent.press(screen.getByRole('tab', { name: 'Market' }));
+
+    await openTab('Market');
+
     expect(await screen.findByText('191.25')).toBeVisible();
   });
 
@@ -98,6 +129,15 @@ describe('polling', () => {
     await act(() => device.lifecycle.setActive(false));
 
     expect(getQuotePolls()).toEqual([]);
+  });
+
+  test('resumes immediately on return to the foreground', async () => {
+    await launchWithAppleQuote();
+    respondWithQuotes(buildQuote({ last: '191.25' }));
+
+    await resumeAfter({ seconds: 1 });
+
+    expect(await screen.findByText('191.25')).toBeVisible();
   });
 });
 

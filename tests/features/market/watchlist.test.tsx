@@ -35,13 +35,20 @@ function failWatchlistWrites() {
     key.startsWith('watchlist') ? Promise.reject(new Error('Disk full')) : setItem(key, value);
 }
 
-test('adds a normalized symbol at the end and quotes it', async () => {
+test('adds a normalized symbol at the end', async () => {
   await launchWithWatchlist(['AAPL']);
 
   await submitSymbol(' brk-b ');
 
-  expect(await findTextInRow('BRK.B', '498.60')).toBeVisible();
   await expectWatchlist(['AAPL', 'BRK.B']);
+});
+
+test('fetches the quote of an added symbol', async () => {
+  await launchWithWatchlist(['AAPL']);
+
+  await submitSymbol('BRK.B');
+
+  expect(await findTextInRow('BRK.B', '498.60')).toBeVisible();
 });
 
 test('refuses a duplicate', async () => {
