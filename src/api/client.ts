@@ -4,6 +4,7 @@ import type { Dependencies } from '@/device/dependencies';
 
 import { toApiError } from './errors';
 import { addSessionInterceptors, type SessionOptions } from './session-interceptors';
+import { addUploadTimeout } from './upload-timeout';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -16,8 +17,10 @@ export function createApiClients(
   { apiUrl, httpAdapter }: Pick<Dependencies, 'apiUrl' | 'httpAdapter'>,
   { onReachabilityChange, ...sessionOptions }: ApiClientOptions,
 ): { api: AxiosInstance; publicApi: AxiosInstance } {
+  const adapter = addUploadTimeout(httpAdapter);
+
   function createClient(): AxiosInstance {
-    const client = create({ baseURL: apiUrl, adapter: httpAdapter, timeout: REQUEST_TIMEOUT_MS });
+    const client = create({ baseURL: apiUrl, adapter, timeout: REQUEST_TIMEOUT_MS });
     client.interceptors.response.use(
       (response) => {
         onReachabilityChange(true);

@@ -20,24 +20,25 @@ function respondWithDeposits(items) {
   api.respond('GET /deposits', { items, nextCursor: null });
 }
 
-/** The server never answers the upload, whose own timeout elapses 50 times sooner. */
-function simulateUploadTimeout() {
-  api.fail('POST /deposits', 'hang');
-  const sendRequest = device.httpAdapter;
-  device.httpAdapter = (config) => {
-    const isUpload = config.method === 'post' && config.url === '/deposits';
-    return sendRequest(isUpload ? { ...config, timeout: config.timeout / 50 } : config);
-  };
-}
-
 async function openReview(fields) {
-  await resumeDraft(fields);
+  const application = await resumeDraft(fields);
   await pressButton('Review');
   await screen.findByRole('heading', { name: 'Review' });
+  return application;
 }
 
 async function submitDraft(fields) {
   await openReview(fields);
+  await pressButton('Submit $500.00');
+}
+
+/** The server never answers the upload, whose timeout is shortened to 300 ms. */
+async function submitUntilTimeout() {
+  api.fail('POST /deposits', 'hang');
+  const application = await openReview();
+  application.api.interceptors.request.use((config) =>
+    config.data instanceof FormData ? { ...config, timeout: 300 } : config,
+  );
   await pressButton('Submit $500.00');
 }
 
@@ -206,19 +207,16 @@ describe('unknown outcome', () => {
   );
 
   test('after a timeout, a deposit found by its key is confirmed', async () => {
-    simulateUploadTimeout();
     respondWithDeposits([deposit]);
 
-    await submitDraft();
+    await submitUntilTimeout();
 
     expect(await screen.findByText('Deposit submitted')).toBeOnTheScreen();
     expect(api.getRequests('POST /deposits')).toHaveLength(1);
   });
 
   test('after a timeout, a draft without a deposit stays marked', async () => {
-    simulateUploadTimeout();
-
-    await submitDraft();
+    await submitUntilTimeout();
 
     await screen.findByText(/Retrying is safe/);
     expect(await readStoredDraft()).toMatchObject({ isOutcomeUnknown: true });

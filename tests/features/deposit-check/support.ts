@@ -28,8 +28,9 @@ export async function typeText(label, text) {
 
 export async function resumeDraft(fields = {}) {
   const draft = await storeDraft(openDraftStore(), fields);
-  await launchSignedIn(`/deposit-check?draftId=${draft.id}`);
+  const application = await launchSignedIn(`/deposit-check?draftId=${draft.id}`);
   await screen.findByLabelText('Check amount');
+  return application;
 }
 
 /** Parses the JSON part of a recorded multipart request. */
