@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { api, device } from '@tests/support/application';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
+
+import { sizes } from '@/theme/metrics';
 
 import {
   listFiles,
@@ -27,6 +29,10 @@ async function captureBothSides() {
   await captureSide();
   await captureSide();
   await screen.findByRole('heading', { name: 'Review' });
+}
+
+function getStyle(element) {
+  return StyleSheet.flatten(element.props.style);
 }
 
 describe('camera', () => {
@@ -65,6 +71,22 @@ describe('camera', () => {
     await captureBothSides();
 
     expect(await listFiles('photo-cache')).toEqual([]);
+  });
+
+  test('a photo that is written after leaving the camera is deleted', async () => {
+    await openCamera();
+    const { write } = device.disk;
+    let finishPhoto;
+    jest.spyOn(device.disk, 'write').mockImplementation(async (path, value) => {
+      if (path.startsWith('photo-cache/')) await new Promise((resolve) => (finishPhoto = resolve));
+      return write(path, value);
+    });
+    await pressButton('Take photo');
+    await pressButton('Back');
+
+    await act(async () => finishPhoto());
+
+    await waitFor(async () => expect(await listFiles('photo-cache')).toEqual([]));
   });
 
   test('a retake replaces the stored image', async () => {
@@ -235,6 +257,24 @@ describe('location', () => {
   function pressSystemBack() {
     return act(() => [...handlers].reverse().some((handler) => handler()));
   }
+
+  test('has no crop handle within 40 dp of the screen’s sides', async () => {
+    const screenWidth = 360;
+    // The check fills this photo, so its corners are as far out as they can be.
+    device.camera.loadPhoto = async () => ({ uri: 'filled.jpg', width: 2400, height: 1100 });
+    await openCamera();
+    await pressButton('Take photo');
+    const editor = await screen.findByLabelText('Crop');
+    const editorLeft = sizes.gutter + (getStyle(editor).marginHorizontal ?? 0);
+
+    const layout = { width: screenWidth - 2 * editorLeft, height: 440 };
+    await fireEvent(editor, 'layout', { nativeEvent: { layout } });
+
+    const handles = screen.getAllByLabelText(/ corner$/);
+    const centers = handles.map((handle) => editorLeft + getStyle(handle).left);
+    expect(Math.min(...centers) - sizes.touchTarget / 2).toBeGreaterThanOrEqual(40);
+    expect(Math.max(...centers) + sizes.touchTarget / 2).toBeLessThanOrEqual(screenWidth - 40);
+  });
 
   test('leads from the crop to the camera', async () => {
     await openCamera();

@@ -66,7 +66,7 @@ function LiveCamera({
   onError,
 }: CameraPanelProps & { onError: () => void }): ReactElement {
   const colors = useColors();
-  const { camera, haptics, imageEditor } = useDependencies();
+  const { camera, fileStore, haptics, imageEditor } = useDependencies();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -74,6 +74,10 @@ function LiveCamera({
     async mutationFn(viewfinder: ViewfinderHandle) {
       const photo = await viewfinder.takePhoto();
       return { photo, detectedCorners: await detectCorners(imageEditor, photo) };
+    },
+    onSettled() {
+      // Leaving the step clears the cache, but a photo in progress is written after that.
+      if (!viewfinderRef.current) void fileStore.clearPhotoCache();
     },
   });
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, Platform, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { Photo } from '@/device/camera';
@@ -12,12 +12,17 @@ import {
   type Size,
 } from '@/domain/check-crop';
 import type { Point } from '@/domain/check-detection';
-import { radii } from '@/theme/metrics';
+import { radii, sizes } from '@/theme/metrics';
 import { useColors } from '@/theme/themes';
 
 import { CornerHandle } from './corner-handle';
 
 const CORNER_LABELS = ['Top left', 'Top right', 'Bottom right', 'Bottom left'];
+/** How far from a side of the screen Android's back gesture can start, at its most sensitive. */
+const BACK_GESTURE_WIDTH = 40;
+/** Keeps every handle clear of that gesture. On iOS, `StepLayout` disables the back gesture. */
+const SIDE_MARGIN =
+  Platform.OS === 'android' ? BACK_GESTURE_WIDTH + sizes.touchTarget / 2 - sizes.gutter : 0;
 
 interface CropEditorProps {
   photo: Photo;
@@ -68,10 +73,7 @@ function MeasuredCropEditor({
 
   return (
     <>
-      <View
-        aria-hidden
-        style={[StyleSheet.absoluteFill, styles.frame, { backgroundColor: colors.surface }]}
-      >
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.frame]}>
         <Image source={{ uri: photo.uri }} style={[styles.image, imageStyle]} />
         <Svg width={viewport.width} height={viewport.height} style={StyleSheet.absoluteFill}>
           <Path d={viewportPath + checkPath} fill={colors.shadow} fillRule="evenodd" />
@@ -95,7 +97,7 @@ function MeasuredCropEditor({
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1, minHeight: 150 },
+  viewport: { flex: 1, minHeight: 150, marginHorizontal: SIDE_MARGIN },
   frame: { overflow: 'hidden', borderRadius: radii.card },
-  image: { position: 'absolute' },
+  image: { position: 'absolute', borderRadius: radii.card },
 });
