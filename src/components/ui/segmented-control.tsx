@@ -56,7 +56,8 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => selectOption(option)}
             style={styles.segment}
           >
-            <View style={[styles.pill, isSelected && selectedColors]}>
+            {/* A view that Android flattens has lost its radius when it gets a background. */}
+            <View collapsable={false} style={[styles.pill, isSelected && selectedColors]}>
               <Text
                 variant="labelLarge"
                 color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
