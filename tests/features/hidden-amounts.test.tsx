@@ -7,8 +7,8 @@ import { api, device, launchSignedIn } from '@tests/support/application';
 import { pressButton } from '@tests/support/session';
 import { readdirSync } from 'node:fs';
 
-/** Each visit is a route file, a URL of it, and text that shows that its data has arrived. */
-const VISITS = [
+/** Each case is a route file, a URL of it, and text that shows that its data has arrived. */
+const ROUTE_CASES = [
   ['(tabs)/index', '/', /Thomas Ellery/],
   ['(tabs)/alerts', '/alerts', /Margin debit/],
   ['(tabs)/deposits', '/deposits', /DEP-7K4M-92QX/],
@@ -31,8 +31,9 @@ const VISITS = [
   ['step-up', '/step-up', /professional use/],
 ];
 
-/** An amount with cents that is not a percentage or a version, or a share count. */
-const FIGURE_PATTERN = /[\d,]+\.\d\d(?![\d%.])|\d+ (?:shares|×|of \d+ filled)|(?:Buy|Sell) \d+/g;
+/** An amount with cents that is not a percentage or a version, or a quantity. */
+const FIGURE_PATTERN =
+  /[\d,]+\.\d\d(?![\d%.])|\d+ (?:shares|×|of \d+ filled)|(?:Buy|Sell|Quantity)\s+\d+/g;
 
 /** The firm's deposit limit and the fake API's quotes, which are not a client's figures. */
 const PUBLIC_FIGURES = [
@@ -70,15 +71,15 @@ beforeEach(async () => {
   await device.keyValueStore.setItem('preferences.v1', '{"areAmountsMasked":true}');
 });
 
-test('the visits cover every signed-in route', () => {
+test('the cases cover every signed-in route', () => {
   const routeNames = readdirSync('src/app/(signed-in)', { recursive: true })
     .filter((path) => path.endsWith('.tsx') && !path.endsWith('_layout.tsx'))
     .map((path) => path.replace('.tsx', ''));
 
-  expect(new Set(VISITS.map(([routeName]) => routeName))).toEqual(new Set(routeNames));
+  expect(new Set(ROUTE_CASES.map(([routeName]) => routeName))).toEqual(new Set(routeNames));
 });
 
-test.each(VISITS)('%s at %s shows no client figure', async (_routeName, url, loadedText) => {
+test.each(ROUTE_CASES)('%s at %s shows no client figure', async (_routeName, url, loadedText) => {
   await launchSignedIn(url);
   await screen.findAllByText(loadedText);
 

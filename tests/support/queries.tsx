@@ -28,5 +28,5 @@ export async function launchHook<Result>(useResult: () => Result) {
       </ApplicationProvider>
     ),
   });
-  return { ...hook, store: application.cache.getStore() };
+  return { ...hook, cache: application.cache, store: application.cache.getStore() };
 }

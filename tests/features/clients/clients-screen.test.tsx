@@ -44,10 +44,17 @@ test('the Restricted count filters the list', async () => {
   expect(screen.queryByText('Margaret Alvarez')).toBeNull();
 });
 
-test('the summary makes room for results until the search is cancelled', async () => {
+test('searching hides the summary', async () => {
+  await launchSignedIn();
+
+  await searchClients('ellery');
+
+  expect(screen.queryByText('Total book value')).toBeNull();
+});
+
+test('cancelling a search shows the summary again', async () => {
   await launchSignedIn();
   await searchClients('ellery');
-  expect(screen.queryByText('Total book value')).toBeNull();
 
   await pressButton('Cancel search');
 
