@@ -132,11 +132,9 @@ test('a margin debit’s alert opens the account scrolled to its balances', asyn
   await signIn(page);
   await openTab(page, 'Alerts');
 
-  await page
-    .getByRole('button', { name: /^(?!Dismiss).*Margin debit/ })
-    .first()
-    .click();
+  await page.getByRole('button', { name: 'Margin debit Daniel Brandt' }).click();
 
+  await expect(page.getByRole('heading', { name: '2208' })).toBeVisible();
   await expect(page.getByText('Margin balance')).toBeInViewport();
   await expect(page.getByRole('tablist', { name: 'Chart range' })).not.toBeInViewport();
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
+import { openTab } from '../support/navigation';
 import {
   enterAuthenticatorCode,
   enterSmsCode,
@@ -19,11 +20,6 @@ function waitForPost(page: Page, path) {
   return page.waitForResponse(
     (response) => response.url().endsWith(path) && response.request().method() === 'POST',
   );
-}
-
-async function openSettings(page: Page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await expect(getHeading(page, 'Settings')).toBeVisible();
 }
 
 test('Acceptance check 1: Lockout', async ({ page }) => {
@@ -45,7 +41,7 @@ test('Acceptance check 1: Lockout', async ({ page }) => {
 
 test('Acceptance check 2: Biometric unlock', async ({ page }) => {
   await signIn(page, logins.main, { usesBiometrics: true });
-  await openSettings(page);
+  await openTab(page, 'Settings');
   const response = waitForPost(page, '/auth/unlock');
 
   await resumeAfterMinutes(page, 16);
@@ -66,13 +62,13 @@ test('after a biometrics change, the password and a code are required', async ({
   await submitCredentials(page, logins.noClients);
   await enterSmsCode(page, logins.noClients);
   await page.getByRole('button', { name: 'Not now' }).click();
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await expect(page.getByRole('switch', { name: 'Unlock with Face ID' })).not.toBeChecked();
 });
 
 test('a step-up code turns on biometric unlock, which then guards a link', async ({ page }) => {
   await signIn(page, logins.noClients);
-  await openSettings(page);
+  await openTab(page, 'Settings');
   const biometricSwitch = page.getByRole('switch', { name: 'Unlock with Face ID' });
   await biometricSwitch.click();
   await enterSmsCode(page, logins.noClients);
