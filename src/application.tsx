@@ -18,7 +18,7 @@ import {
 } from '@/store/session-lifecycle';
 import { createStore, type AppStore, type Services } from '@/store/store';
 
-export interface Application extends Services {
+interface Application extends Services {
   store: AppStore;
 }
 

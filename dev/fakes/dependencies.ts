@@ -3,43 +3,42 @@ import type { AxiosAdapter } from 'axios';
 import type { Dependencies } from '@/device/dependencies';
 
 import { version } from '../../package.json';
-import { createFakeArticleView } from './article-view';
-import { createFakeBiometrics } from './biometrics';
-import { createFakeCamera } from './camera';
-import { createFakeCrashReporter } from './crash-reporter';
+import { createFakeArticleView, type FakeArticleView } from './article-view';
+import { createFakeBiometrics, type FakeBiometrics } from './biometrics';
+import { createFakeCamera, type FakeCamera } from './camera';
+import { createFakeCrashReporter, type FakeCrashReporter } from './crash-reporter';
 import { createFakeCryptography } from './cryptography';
 import type { FakeDisk } from './disk';
 import { createFakeFileStore } from './file-store';
-import { createFakeGeolocation } from './geolocation';
-import { createFakeHaptics } from './haptics';
+import { createFakeGeolocation, type FakeGeolocation } from './geolocation';
+import { createFakeHaptics, type FakeHaptics } from './haptics';
 import { createFakeHttpAdapter } from './http-adapter';
 import { createFakeImageEditor } from './image-editor';
 import { createFakeKeyValueStore, createFakeSecureStore } from './key-value-store';
-import { createFakeLifecycle } from './lifecycle';
-import { createFakeLinking } from './linking';
-import { createFakeNetwork } from './network';
-import { createFakeNotifications } from './notifications';
-import { createFakeScreenPrivacy } from './screen-privacy';
-import { createFakeSocketOpener } from './socket';
-import { createFakeSqlite } from './sqlite';
+import { createFakeLifecycle, type FakeLifecycle } from './lifecycle';
+import { createFakeLinking, type FakeLinking } from './linking';
+import { createFakeNetwork, type FakeNetwork } from './network';
+import { createFakeNotifications, type FakeNotifications } from './notifications';
+import { createFakeScreenPrivacy, type FakeScreenPrivacy } from './screen-privacy';
+import { createFakeSocketOpener, type FakeSocketOpener } from './socket';
+import { createFakeSqlite, type FakeSqlite } from './sqlite';
 
 /** The dependencies, with the controls that each fake adds for tests and the preview's console. */
 export interface FakeDependencies extends Dependencies {
   disk: FakeDisk;
-  ArticleView: ReturnType<typeof createFakeArticleView>;
-  biometrics: ReturnType<typeof createFakeBiometrics>;
-  camera: ReturnType<typeof createFakeCamera>;
-  crashReporter: ReturnType<typeof createFakeCrashReporter>;
-  fileStore: ReturnType<typeof createFakeFileStore>;
-  geolocation: ReturnType<typeof createFakeGeolocation>;
-  haptics: ReturnType<typeof createFakeHaptics>;
-  lifecycle: ReturnType<typeof createFakeLifecycle>;
-  linking: ReturnType<typeof createFakeLinking>;
-  network: ReturnType<typeof createFakeNetwork>;
-  notifications: ReturnType<typeof createFakeNotifications>;
-  openSocket: ReturnType<typeof createFakeSocketOpener>;
-  screenPrivacy: ReturnType<typeof createFakeScreenPrivacy>;
-  sqlite: ReturnType<typeof createFakeSqlite>;
+  ArticleView: FakeArticleView;
+  biometrics: FakeBiometrics;
+  camera: FakeCamera;
+  crashReporter: FakeCrashReporter;
+  geolocation: FakeGeolocation;
+  haptics: FakeHaptics;
+  lifecycle: FakeLifecycle;
+  linking: FakeLinking;
+  network: FakeNetwork;
+  notifications: FakeNotifications;
+  openSocket: FakeSocketOpener;
+  screenPrivacy: FakeScreenPrivacy;
+  sqlite: FakeSqlite;
 }
 
 interface FakeDeviceOptions {

@@ -1,6 +1,6 @@
 import type { Subscribe } from '@/device/subscription';
 
-export interface Emitter<Value> {
+interface Emitter<Value> {
   subscribe: Subscribe<Value>;
   emit(value: Value): void;
 }

@@ -6,7 +6,7 @@ export interface ClientEntry {
   searchKey: string;
 }
 
-export interface AccountEntry extends ClientEntry {
+interface AccountEntry extends ClientEntry {
   account: Schemas['Account'];
 }
 

@@ -31,7 +31,7 @@ export interface CombinedHoldings {
   grossValue: Cents;
 }
 
-export interface AllocationSegment {
+interface AllocationSegment {
   /** Null for the segment that holds everything else. */
   label: string | null;
   percent: number;

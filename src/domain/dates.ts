@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 /** An ISO date, an ISO timestamp, or milliseconds since the epoch. */
-export type DateInput = string | number;
+type DateInput = string | number;
 
 /** Unlike `new Date`, `parseISO` reads a date-only value as local midnight, so its day holds. */
 function toLocalDate(input: DateInput): Date {

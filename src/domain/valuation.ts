@@ -5,7 +5,7 @@ import { asCents, parseCents, type Cents } from './money';
 import { computePercent } from './numbers';
 
 /** The combined value of one or more accounts. */
-export interface Valuation {
+interface Valuation {
   totalValue: Cents;
   /** The sum over the accounts that report a day change, or null when none does. */
   dayChange: Cents | null;

@@ -14,7 +14,7 @@ import { useOfflineCache, type OfflineCache } from '@/storage/offline-cache';
 
 import type { DataQuery } from './data-query';
 
-export interface CacheServices {
+interface CacheServices {
   api: AxiosInstance;
   cache: OfflineCache;
 }

@@ -3,7 +3,7 @@ import type { Schemas } from '@/api/types';
 import { useCachedQuery } from './cached-query';
 import type { DataQuery } from './data-query';
 
-export type HeldSymbols = ReadonlyMap<string, Schemas['HeldSymbol']>;
+type HeldSymbols = ReadonlyMap<string, Schemas['HeldSymbol']>;
 
 /** The advisor's clients who hold `symbol`, largest market value first. */
 export function useHolders(symbol: string): DataQuery<Schemas['Holding'][]> {

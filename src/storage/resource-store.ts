@@ -27,7 +27,7 @@ export interface ResourceStore {
 }
 
 /** Resolves with null when the statement did not run. */
-export type RunStatement = <Row>(sql: string, parameters: SqlValue[]) => Promise<Row[] | null>;
+type RunStatement = <Row>(sql: string, parameters: SqlValue[]) => Promise<Row[] | null>;
 
 /** A time in the future means that the clock was set back, which leaves the data's age unknown. */
 function getValidTimeRange(now: number): [earliest: number, latest: number] {

@@ -3,7 +3,7 @@ import { useTheme, type MD3Theme } from 'react-native-paper';
 import { fonts } from './fonts';
 import { darkPalette, lightPalette, type Palette } from './palettes';
 
-export type AppTheme = MD3Theme & { colors: Palette; fonts: typeof fonts };
+type AppTheme = MD3Theme & { colors: Palette; fonts: typeof fonts };
 
 /** Assigns every MD3 role, so that none of Paper's default colors remains. */
 function createTheme(palette: Palette, inversePalette: Palette): AppTheme {

@@ -14,7 +14,7 @@ export function buildHolder(fields: Partial<Schemas['Holding']> = {}): Schemas['
   };
 }
 
-export const holders: Schemas['Holding'][] = [
+const holders: Schemas['Holding'][] = [
   buildHolder({
     clientId: '2',
     clientName: 'Thomas Ellery',

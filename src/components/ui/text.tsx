@@ -10,7 +10,7 @@ export const MAX_FONT_SCALE = 2;
 export interface TextProps extends NativeTextProps {
   variant?: Exclude<keyof typeof fonts, 'default'>;
   color?: ColorRole;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
 export function Text({

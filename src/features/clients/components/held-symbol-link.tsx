@@ -5,7 +5,7 @@ import type { Schemas } from '@/api/types';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { formatCount } from '@/domain/numbers';
+import { formatHolderCount } from '@/domain/securities';
 
 export function HeldSymbolLink({
   heldSymbol,
@@ -18,7 +18,7 @@ export function HeldSymbolLink({
     <ListGroup>
       <ListRow
         leading={<IconTile icon="chart-line" tone="primary" />}
-        title={`${symbol} · Held by ${formatCount(clientCount, 'client')}`}
+        title={`${symbol} · ${formatHolderCount(clientCount)}`}
         subtitle={description}
         hasChevron
         onPress={() => router.push({ pathname: '/holders/[symbol]', params: { symbol } })}
