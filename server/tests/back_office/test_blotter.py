@@ -7,6 +7,7 @@ from sqlalchemy import select
 from repbook.audit.models import AuditEvent
 from repbook.clock import EASTERN
 from repbook.database import db
+from tests.support.check_images import create_front_image
 from tests.support.deposits import build_allocation, create_deposit, post_deposit
 from tests.support.factories import create_account, create_client
 
@@ -26,6 +27,14 @@ def test_split_check_has_one_row_per_allocation(run_cli, api, advisor, account):
         ("0918273645", "300.00", "500.00"),
         ("4440001", "200.00", "500.00"),
     ]
+
+
+def test_row_has_the_scanned_routing_and_check_numbers(run_cli, api, account):
+    post_deposit(api, account, front=create_front_image(2001, routing_number="011000015"))
+
+    [row] = export_rows(run_cli)
+
+    assert (row["routing_number"], row["check_number"]) == ("011000015", "2001")
 
 
 def test_cancelled_deposit_is_included_with_each_status_time(run_cli, advisor, account):
@@ -68,8 +77,8 @@ def test_reversed_range_leaves_an_existing_file_intact(run_cli, tmp_path):
     assert (result.exit_code, output_path.read_text()) == (2, "earlier export")
 
 
-def test_export_reads_every_page(run_cli, advisor, account, monkeypatch):
-    monkeypatch.setattr("repbook.back_office.blotter.PAGE_SIZE", 2)
+def test_export_writes_every_batch_newest_first(run_cli, advisor, account, monkeypatch):
+    monkeypatch.setattr("repbook.csv_export.BATCH_ROW_COUNT", 2)
     references = [create_deposit(advisor, account).reference for _ in range(5)]
 
     assert [row["reference"] for row in export_rows(run_cli)] == references[::-1]

@@ -9,12 +9,12 @@ from sqlalchemy import select
 from repbook.advisors.models import Advisor
 from repbook.audit.models import AuditEvent
 from repbook.audit.service import commit_audit_event
-from repbook.csv_export import write_csv
+from repbook.csv_export import BATCH_ROW_COUNT, write_csv
 from repbook.database import db
 from repbook.date_ranges import build_date_conditions
 
 HEADER = ("id", "occurred_at", "action", "advisor_id", "user_id", "remote_address", "details")
-BATCH_ROW_COUNT = 2000
+DETAILS_ENCODER = json.JSONEncoder(sort_keys=True)
 
 
 def export_audit_events(stream: IO[str], from_date: date | None, to_date: date | None) -> None:
@@ -34,8 +34,8 @@ def export_audit_events(stream: IO[str], from_date: date | None, to_date: date |
         .order_by(AuditEvent.occurred_at, AuditEvent.id)
         .execution_options(yield_per=BATCH_ROW_COUNT)
     )
-    with db.session.execute(statement) as result:
-        rows = ([*cells, json.dumps(details, sort_keys=True)] for *cells, details in result)
+    with db.session.connection().execute(statement) as result:
+        rows = ([*cells, DETAILS_ENCODER.encode(details)] for *cells, details in result)
         write_csv(stream, HEADER, rows)
     commit_audit_event(
         "audit.exported",

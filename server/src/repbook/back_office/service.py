@@ -21,15 +21,22 @@ from repbook.deposits import schemas
 from repbook.deposits.models import MICR_PURPOSE, Deposit
 from repbook.deposits.queries import load_deposit, load_deposit_page
 from repbook.deposits.status import change_status
+from repbook.encryption import Cipher
 from repbook.records import Record, fetch_records
 
 PATH_PREFIX = "/back-office"
 
 
 def list_deposits(query: BackOfficeQuery, actor: str) -> BackOfficeDepositList:
-    page = load_page(query)
+    conditions = build_date_conditions(Deposit.created_at, query.from_date, query.to_date)
+    if query.status:
+        conditions.append(Deposit.status == query.status)
+    if query.reference is not None:
+        conditions.append(has_reference(query.reference))
+    page = load_deposit_page(query, *conditions)
+    deposits = _add_posting_details(page.items)
     commit_audit_event("deposits.list", None, actor=actor)
-    return page
+    return BackOfficeDepositList(items=deposits, next_cursor=page.next_cursor)
 
 
 def get_deposit(deposit_id: int, actor: str) -> BackOfficeDeposit:
@@ -53,15 +60,8 @@ def has_reference(reference: str) -> ColumnElement[bool]:
     return Deposit.reference == reference.strip().upper()
 
 
-def load_page(query: BackOfficeQuery) -> BackOfficeDepositList:
-    conditions = build_date_conditions(Deposit.created_at, query.from_date, query.to_date)
-    if query.status:
-        conditions.append(Deposit.status == query.status)
-    if query.reference is not None:
-        conditions.append(has_reference(query.reference))
-    page = load_deposit_page(query, *conditions)
-    deposits = _add_posting_details(page.items)
-    return BackOfficeDepositList(items=deposits, next_cursor=page.next_cursor)
+def decrypt_micr(encrypted_micr: bytes | None, cipher: Cipher) -> Record | None:
+    return from_json(cipher.decrypt(encrypted_micr, MICR_PURPOSE)) if encrypted_micr else None
 
 
 def _add_posting_details(deposits: list[schemas.Deposit]) -> list[BackOfficeDeposit]:
@@ -91,8 +91,7 @@ def _load_details(deposits: list[schemas.Deposit]) -> dict[str, Record]:
         .where(Deposit.id.in_([int(deposit.id) for deposit in deposits]))
     )
     for record in records:
-        encrypted = record["encrypted_micr"]
-        record["micr"] = encrypted and from_json(get_cipher().decrypt(encrypted, MICR_PURPOSE))
+        record["micr"] = decrypt_micr(record["encrypted_micr"], get_cipher())
     return {str(record["id"]): record for record in records}
 
 
