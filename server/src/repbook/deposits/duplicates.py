@@ -3,13 +3,14 @@
 import hashlib
 from http import HTTPStatus
 
-from sqlalchemy import or_, select
+from sqlalchemy import Numeric, cast, or_, select
 
+from repbook.accounts.models import Account
 from repbook.check_images.analysis import MicrFields
 from repbook.context import get_cipher
 from repbook.database import db
 from repbook.deposits import schemas
-from repbook.deposits.models import MICR_PURPOSE, Deposit
+from repbook.deposits.models import MICR_PURPOSE, VOID_STATUSES, Deposit, DepositAllocation
 from repbook.deposits.queries import load_deposit
 from repbook.errors import ApiError
 
@@ -59,3 +60,30 @@ def refuse_duplicate_check(deposit: Deposit) -> None:
         reference = row.reference if row.advisor_id == deposit.advisor_id else None
         message = "This check has already been deposited."
         raise ApiError(HTTPStatus.CONFLICT, "duplicate_check", message, reference=reference)
+
+
+def is_possible_duplicate(deposit: Deposit) -> bool:
+    """Return whether a client of the unsaved `deposit` has a check of that number and amount.
+
+    Two payers' checks can share both, so a match is no reason to refuse. Two deposits that each
+    have a MICR line are not compared here: `refuse_duplicate_check` decides those.
+    """
+    if deposit.check_number is None:
+        return False
+    account_ids = [allocation.account_id for allocation in deposit.allocations]
+    client_ids = db.session.scalars(select(Account.client_id).where(Account.id.in_(account_ids)))
+    statement = (
+        select(Deposit.id)
+        .join(Deposit.allocations)
+        .join(Account, Account.id == DepositAllocation.account_id)
+        .where(
+            Account.client_id.in_(client_ids.all()),
+            Deposit.check_amount == deposit.check_amount,
+            # As numbers, which ignores leading zeros.
+            cast(Deposit.check_number, Numeric(20)) == int(deposit.check_number),
+            Deposit.status.not_in(VOID_STATUSES),
+        )
+    )
+    if deposit.encrypted_micr is not None:
+        statement = statement.where(Deposit.encrypted_micr.is_(None))
+    return db.session.scalar(statement.limit(1)) is not None

@@ -45,11 +45,16 @@ class DepositStatus(StrEnum):
         return self.name.lower().replace("_", " ")
 
 
+# The check of such a deposit can be deposited again.
+VOID_STATUSES = (DepositStatus.REJECTED, DepositStatus.CANCELLED)
+
+
 class DepositFlag(StrEnum):
     """What the back office should look at, besides the image warnings."""
 
     CHECK_NUMBER_CORRECTED = auto()
     CONTRIBUTION_DETAILS_MISSING = auto()
+    POSSIBLE_DUPLICATE = auto()
 
 
 class ContributionType(StrEnum):

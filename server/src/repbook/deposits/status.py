@@ -8,7 +8,7 @@ from sqlalchemy import update
 from repbook.audit.service import add_audit_event
 from repbook.database import db
 from repbook.deposits import schemas
-from repbook.deposits.models import Deposit, DepositEvent, DepositStatus
+from repbook.deposits.models import VOID_STATUSES, Deposit, DepositEvent, DepositStatus
 from repbook.deposits.queries import load_deposit
 from repbook.errors import ApiError
 from repbook.notifications.tasks import enqueue_delivery
@@ -39,7 +39,7 @@ def change_status(
         .where(Deposit.id == deposit_id, Deposit.status.in_(PREVIOUS_STATUSES[status]))
         .values(status=status, reject_reason=reject_reason, updated_at=now)
     )
-    if status in (DepositStatus.REJECTED, DepositStatus.CANCELLED):
+    if status in VOID_STATUSES:
         statement = statement.values(
             front_image_digest=None, scanned_micr_digest=None, confirmed_micr_digest=None
         )

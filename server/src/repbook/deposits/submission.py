@@ -72,6 +72,8 @@ def submit_deposit(
         _attach_micr(deposit, front.micr)
     if any(map(lacks_contribution_details, allocations)):
         deposit.flags.append(DepositFlag.CONTRIBUTION_DETAILS_MISSING)
+    if duplicates.is_possible_duplicate(deposit):
+        deposit.flags.append(DepositFlag.POSSIBLE_DUPLICATE)
     return _save_deposit(deposit)
 
 
