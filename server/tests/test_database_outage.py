@@ -46,3 +46,11 @@ def test_command_exits_with_1_and_names_the_cause(run_cli, command):
 
     assert result.exit_code == 1
     assert result.stderr == "Error: The database failed: (2003, 'Connection refused')\n"
+
+
+def test_import_names_the_cause(run_cli, tmp_path):
+    (tmp_path / "clients.csv").touch()
+
+    result = run_cli("import", "all", tmp_path)
+
+    assert result.stderr == "Error: The database failed: (2003, 'Connection refused')\n"

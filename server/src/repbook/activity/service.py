@@ -1,7 +1,7 @@
 """Reading an account's activity and orders, newest first, a page at a time."""
 
 from collections.abc import Sequence
-from datetime import date, timedelta
+from datetime import date
 from typing import Any
 
 from pydantic import TypeAdapter
@@ -14,9 +14,9 @@ from repbook.activity.statements import (
     ACTIVITY_ORDERING,
     ORDER_COLUMNS,
     ORDER_ORDERING,
-    is_placed_since,
 )
 from repbook.audit.service import commit_audit_event
+from repbook.date_ranges import build_date_conditions
 from repbook.pagination import Timestamp, decode_cursor, fetch_page, is_older_than
 from repbook.scope import get_scoped_account
 
@@ -48,11 +48,8 @@ def list_activity(advisor_id: int, account_id: int, query: ActivityQuery) -> Act
 def list_orders(advisor_id: int, account_id: int, query: DateRangeQuery) -> OrderPage:
     account = get_scoped_account(advisor_id, account_id)
     statement = _scan_account_index(ORDER_COLUMNS, Order, ORDER_INDEX_NAME, account.id)
-    statement = statement.order_by(*ORDER_ORDERING)
-    if query.from_date:
-        statement = statement.where(is_placed_since(query.from_date))
-    if query.to_date and query.to_date < date.max:
-        statement = statement.where(~is_placed_since(query.to_date + timedelta(days=1)))
+    date_conditions = build_date_conditions(Order.placed_at, query.from_date, query.to_date)
+    statement = statement.where(*date_conditions).order_by(*ORDER_ORDERING)
     if query.cursor:
         sort_key = decode_cursor(query.cursor, ORDER_SORT_KEY)
         statement = statement.where(is_older_than(sort_key, Order.placed_at, Order.id))

@@ -5,9 +5,8 @@ from functools import partial
 from pathlib import Path
 
 import click
-from flask.cli import AppGroup
-from sqlalchemy.exc import OperationalError
 
+from repbook.command_group import CommandGroup
 from repbook.imports.output import format_report
 from repbook.imports.report import ImportRefusedError, ImportReport
 from repbook.imports.run import ROW_BATCH_SIZE, ImportOptions
@@ -15,7 +14,9 @@ from repbook.imports.service import import_directory, import_files
 
 PROGRESS_INTERVAL_ROW_COUNT = 50 * ROW_BATCH_SIZE
 
-import_group = AppGroup("import", help="Load back-office files. An import is all or nothing.")
+import_group = CommandGroup(
+    "import", "Load back-office files. An import is all or nothing, and safe to run again."
+)
 
 dry_run_option = click.option(
     "--dry-run", "is_dry_run", is_flag=True, help="Validate and report, but change nothing."
@@ -74,9 +75,6 @@ def _run_import(start: Callable[[ImportOptions], ImportReport], options: ImportO
     except ImportRefusedError as error:
         click.echo(str(error), err=True)
         raise click.ClickException("Nothing was imported.") from None
-    except OperationalError as error:
-        message = f"The database failed: {error.orig}. It is safe to run the import again."
-        raise click.ClickException(message) from None
     for line in format_report(report):
         click.echo(line)
     click.echo("Dry run: nothing was changed." if options.is_dry_run else "Import complete.")
