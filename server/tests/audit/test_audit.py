@@ -1,5 +1,8 @@
 import csv
+import os
+import pwd
 from datetime import datetime
+from unittest.mock import Mock
 
 import pytest
 from sqlalchemy import select
@@ -12,6 +15,10 @@ from tests.support.factories import create_advisor, save_row
 def create_event(timestamp="2026-03-02T14:00:00Z", **columns):
     defaults = {"action": "client.read", "details": {}}
     return save_row(AuditEvent(occurred_at=datetime.fromisoformat(timestamp), **defaults | columns))
+
+
+def get_event_details():
+    return db.session.scalars(select(AuditEvent.details)).one()
 
 
 @pytest.fixture
@@ -89,6 +96,36 @@ def test_event_of_a_request_has_its_remote_address(api):
     api.get("/clients", environ_overrides={"REMOTE_ADDR": "192.0.2.7"})
 
     assert db.session.scalar(select(AuditEvent.remote_address)) == "192.0.2.7"
+
+
+def test_event_of_a_command_names_the_user_of_the_process(run_cli, monkeypatch):
+    monkeypatch.setenv("USER", "someone-else")
+
+    run_cli("api-keys", "create", "posting-system")
+
+    assert get_event_details()["os_user"] == pwd.getpwuid(os.getuid()).pw_name
+
+
+def test_event_of_a_command_has_the_uid_of_a_user_without_a_name(run_cli, monkeypatch):
+    monkeypatch.setattr(pwd, "getpwuid", Mock(side_effect=KeyError))
+
+    run_cli("api-keys", "create", "posting-system")
+
+    assert get_event_details()["os_user"] == str(os.getuid())
+
+
+def test_event_of_a_command_names_the_sudo_caller(run_cli, monkeypatch):
+    monkeypatch.setenv("SUDO_USER", "jordan")
+
+    run_cli("api-keys", "create", "posting-system")
+
+    assert get_event_details()["sudo_user"] == "jordan"
+
+
+def test_event_of_a_request_names_no_operator(api):
+    api.get("/clients")
+
+    assert get_event_details() == {}
 
 
 def test_event_cannot_be_updated(app):
