@@ -1,12 +1,17 @@
 import json
 import logging
+from io import StringIO
 from smtplib import SMTPRecipientsRefused, SMTPResponseException
+from unittest.mock import Mock
 
 import pytest
+import redis
 from celery import shared_task
+from flask import Flask
 from pydantic import TypeAdapter
 
-from repbook.logs import create_log_formatter
+from repbook.context import get_dependencies
+from repbook.logs import create_log_formatter, init_logging
 from tests.support.deposits import create_deposit, set_status
 from tests.support.factories import create_account, create_client
 from tests.support.sign_in import PASSWORD, AuthClient, create_sms_advisor
@@ -136,10 +141,34 @@ def test_deposit_mail_failure_is_logged_without_the_gateway_reply(advisor, mail_
     assert find_leaks(read_logs()) == []
 
 
+def test_cache_failure_is_logged_without_its_message(
+    api, override_settings, monkeypatch, read_logs
+):
+    override_settings(quote_feed_url="https://feed.invalid/{symbol}")
+    get_many = Mock(side_effect=redis.ConnectionError(*PLANTED_VALUES))
+    monkeypatch.setattr(get_dependencies().cache, "get_many", get_many)
+
+    api.get("/market/quotes?symbols=ACME")
+
+    assert read_logs()[0]["event"] == "market_cache_unavailable"
+    assert find_leaks(read_logs()) == []
+
+
 def test_celery_task_failure_is_logged_without_its_message(read_logs):
     raise_planted_values.apply(throw=False)
 
     assert find_leaks(read_logs()) == []
+
+
+def test_gunicorn_logs_an_exception_without_its_message(monkeypatch):
+    stream = StringIO()
+    gunicorn_logger = logging.getLogger("gunicorn.error")
+    monkeypatch.setattr(gunicorn_logger, "handlers", [logging.StreamHandler(stream)])
+    init_logging(Flask(__name__))
+
+    gunicorn_logger.error("Error handling request", exc_info=ValueError(*PLANTED_VALUES))
+
+    assert find_leaks([json.loads(stream.getvalue())]) == []
 
 
 def test_exception_in_a_library_message_is_replaced_by_its_type(read_logs):

@@ -36,6 +36,9 @@ def init_logging(app: Flask) -> None:
     # Each of these adds a plain-text handler of its own when it finds its level unset.
     for name in ("engineio.server", "socketio.server"):
         logging.getLogger(name).setLevel(logging.ERROR)
+    # gunicorn logs an exception that escapes Flask through handlers of its own.
+    for gunicorn_handler in logging.getLogger("gunicorn.error").handlers:
+        gunicorn_handler.setFormatter(create_log_formatter())
     signals.setup_logging.connect(_set_celery_log_level)
 
     app.before_request(_start_request)

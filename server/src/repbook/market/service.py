@@ -123,6 +123,6 @@ def _load_entries(resources: Sequence[Resource]) -> list[Entry]:
         return feed_cache.load_entries(get_dependencies().cache, resources)
     except RedisError as error:
         # Bypassing the cache would multiply upstream calls by the number of advisors.
-        logger.error("market_cache_unavailable", reason=str(error))
+        logger.error("market_cache_unavailable", exc_info=error)
         message = "Market data is unavailable. Try again."
         raise ApiError(HTTPStatus.SERVICE_UNAVAILABLE, "market_data_unavailable", message) from None
