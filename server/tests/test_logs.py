@@ -12,7 +12,8 @@ from pydantic import TypeAdapter
 
 from repbook.context import get_dependencies
 from repbook.logs import create_log_formatter, init_logging
-from tests.support.deposits import create_deposit, set_status
+from tests.support.check_images import create_front_image
+from tests.support.deposits import create_deposit, post_deposit, set_status
 from tests.support.factories import create_account, create_client
 from tests.support.sign_in import PASSWORD, AuthClient, create_sms_advisor
 
@@ -21,6 +22,8 @@ PHONE = "2125550199"
 EMAIL = "ottoline@example.com"
 ACCOUNT_NUMBER = "ZQ918273645"
 IMAGE_BASE64 = "/9j/4AAQSkZJRgABAQ"
+# The header of a JPEG file as raw bytes, in hexadecimal and in base64.
+JPEG_SIGNATURES = ("JFIF", "ffd8ffe0", IMAGE_BASE64)
 PLANTED_VALUES = (NAME, PHONE, EMAIL, ACCOUNT_NUMBER, IMAGE_BASE64)
 
 
@@ -81,6 +84,18 @@ def test_path_query_and_body_are_not_logged(api, read_logs):
     api.post("/deposits", data={"metadata": NAME, "frontImage": IMAGE_BASE64})
 
     assert find_leaks(read_logs()) == []
+
+
+@pytest.mark.parametrize(
+    ("byte_count", "expected_status_code"), [(None, 201), (1000, 422)], ids=["whole", "truncated"]
+)
+def test_uploaded_image_is_not_logged(api, advisor, read_logs, byte_count, expected_status_code):
+    account = create_account(create_client(advisor))
+
+    response = post_deposit(api, account, front=create_front_image()[:byte_count])
+
+    assert response.status_code == expected_status_code
+    assert find_leaks(read_logs(), JPEG_SIGNATURES) == []
 
 
 def test_credentials_are_not_logged(app, mail_server, read_logs):
