@@ -35,7 +35,7 @@ def export_audit_events(stream: IO[str], from_date: date | None, to_date: date |
         .execution_options(yield_per=BATCH_ROW_COUNT)
     )
     with db.session.connection().execute(statement) as result:
-        rows = ([*cells, DETAILS_ENCODER.encode(details)] for *cells, details in result)
+        rows = ((*row[:-1], DETAILS_ENCODER.encode(row[-1])) for row in result)
         write_csv(stream, HEADER, rows)
     commit_audit_event(
         "audit.exported",
