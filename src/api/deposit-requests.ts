@@ -39,13 +39,9 @@ export async function postDeposit(
   images: Record<'frontImage' | 'backImage', Uint8Array>,
   metadata: Schemas['DepositMetadata'],
 ): Promise<Schemas['Deposit']> {
-  const { data } = await api.postForm<Schemas['Deposit']>(
-    '/deposits',
-    buildForm(images, metadata),
-    {
-      headers: { 'Idempotency-Key': idempotencyKey },
-    },
-  );
+  const form = buildForm(images, metadata);
+  const headers = { 'Idempotency-Key': idempotencyKey };
+  const { data } = await api.postForm<Schemas['Deposit']>('/deposits', form, { headers });
   return data;
 }
 

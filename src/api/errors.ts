@@ -55,8 +55,9 @@ export function getErrorMessage(error: unknown): string {
     return 'We couldn’t send your code. Try again, or contact your branch administrator.';
   }
   if (error.status >= 500) return 'Your firm’s server had a problem. Try again.';
-  if (error.status === 429)
+  if (error.status === 429) {
     return `Too many requests. Try again in ${formatRetryDelay(error.body.retryAfter)}.`;
+  }
   return 'That didn’t go through. Try again.';
 }
 

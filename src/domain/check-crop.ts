@@ -1,15 +1,12 @@
 import { getDistance, type Corners, type Point } from './check-detection/geometry';
 
-const MIN_CHECK_WIDTH = 1200;
-const UPLOAD_WIDTH = 1920;
+export const MIN_CHECK_WIDTH = 1200;
 /** The shape of a personal check: 6 by 2.75 inches. */
 export const CHECK_ASPECT_RATIO = 6 / 2.75;
 /** The guide frame's share of the viewfinder's width. */
 export const GUIDE_WIDTH_RATIO = 0.88;
 /** A photo at least this much wider than tall has the shape of a check. */
 const MIN_FILLED_ASPECT_RATIO = 2;
-/** The margin kept around the check, as a fraction of its width, in case a corner is inside it. */
-const PADDING_RATIO = 0.05;
 
 export interface Size {
   width: number;
@@ -45,7 +42,7 @@ export function scaleToWidth(size: Size, width: number): Size {
   return { width, height: Math.round((size.height * width) / size.width) };
 }
 
-function clampValue(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
@@ -74,8 +71,9 @@ function getCenteredCorners(photo: Size, { width, height }: Size): Corners {
 function chooseInitialCorners(photo: Size, detectedCorners: Corners | null): Corners {
   if (detectedCorners && !isUndersized(detectedCorners)) return detectedCorners;
   // A check that fills the photo shows no edges, so detection finds printed lines or nothing.
-  if (photo.width / photo.height >= MIN_FILLED_ASPECT_RATIO)
+  if (photo.width / photo.height >= MIN_FILLED_ASPECT_RATIO) {
     return getCenteredCorners(photo, photo);
+  }
   const guideWidth = photo.width * GUIDE_WIDTH_RATIO;
   const guideSize = { width: guideWidth, height: guideWidth / CHECK_ASPECT_RATIO };
   return detectedCorners ?? getCenteredCorners(photo, guideSize);
@@ -135,64 +133,4 @@ export function findCropProblem({ corners }: CheckCrop): CropProblem | null {
   if (!isConvexAndClockwise(corners)) return 'invalidCorners';
   if (isSideways(corners)) return 'sideways';
   return isUndersized(corners) ? 'undersized' : null;
-}
-
-/** The check with a margin, in whole pixels inside the rotated photo. */
-function getPaddedRegion(crop: CheckCrop): Rectangle {
-  const padding = measureCheck(crop.corners).width * PADDING_RATIO;
-  const xValues = crop.corners.map(({ x }) => x);
-  const yValues = crop.corners.map(({ y }) => y);
-  const left = Math.max(0, Math.floor(Math.min(...xValues) - padding));
-  const top = Math.max(0, Math.floor(Math.min(...yValues) - padding));
-  const right = Math.min(crop.width, Math.ceil(Math.max(...xValues) + padding));
-  const bottom = Math.min(crop.height, Math.ceil(Math.max(...yValues) + padding));
-  return { originX: left, originY: top, width: right - left, height: bottom - top };
-}
-
-interface PhotoLayout {
-  /** Points on the screen per pixel of the photo. */
-  scale: number;
-  /** The rotated photo's top left corner in the viewport, in points. */
-  origin: Point;
-}
-
-/** Covers `viewport` with the photo, shrunk or moved only as needed to show all of the check. */
-export function layOutPhoto(crop: CheckCrop, viewport: Size): PhotoLayout {
-  const region = getPaddedRegion(crop);
-  const scale = Math.min(
-    Math.max(viewport.width / crop.width, viewport.height / crop.height),
-    viewport.width / region.width,
-    viewport.height / region.height,
-  );
-  function getOffset(dimension: keyof Size, regionStart: number): number {
-    const centeredOffset = (viewport[dimension] - crop[dimension] * scale) / 2;
-    const minOffset = -regionStart * scale;
-    const maxOffset = viewport[dimension] - (regionStart + region[dimension]) * scale;
-    return clampValue(centeredOffset, minOffset, maxOffset);
-  }
-  const origin = { x: getOffset('width', region.originX), y: getOffset('height', region.originY) };
-  return { scale, origin };
-}
-
-interface UploadPlan {
-  /** The part of the rotated photo to keep. */
-  region: Rectangle;
-  /** The size to resize `region` to. A photo is never enlarged. */
-  size: Size;
-  /** In pixels of the resized region. */
-  corners: Corners;
-}
-
-export function planUpload(crop: CheckCrop): UploadPlan {
-  const region = getPaddedRegion(crop);
-  // A strongly skewed check is much narrower than its region.
-  const minScale = MIN_CHECK_WIDTH / measureCheck(crop.corners).width;
-  const minWidth = Math.floor(region.width * minScale) + 1;
-  const width = Math.min(region.width, Math.max(UPLOAD_WIDTH, minWidth));
-  const regionCorners = translateCorners(crop.corners, { x: -region.originX, y: -region.originY });
-  return {
-    region,
-    size: scaleToWidth(region, width),
-    corners: scaleCorners(regionCorners, width / region.width),
-  };
 }

@@ -10,7 +10,7 @@ export type CheckSide = (typeof CHECK_SIDES)[number];
 
 export const CHECK_SIDE_LABELS: Record<CheckSide, string> = { front: 'Front', back: 'Back' };
 
-/** A share of the check. It copies the account's details, so a draft reads without the network. */
+/** One account's part of the check. It copies the account's details, for use offline. */
 export interface DraftAllocation {
   accountId: string;
   clientId: string;
@@ -81,10 +81,10 @@ export type DraftAmounts = Pick<DepositDraft, 'checkAmountText' | 'allocations'>
 export function computeUnallocatedAmount(amounts: DraftAmounts): Cents | null {
   const checkAmount = parseTypedAmount(amounts.checkAmountText);
   if (checkAmount === null) return null;
-  const shares = amounts.allocations.flatMap(
+  const allocatedAmounts = amounts.allocations.flatMap(
     ({ amountText }) => parseTypedAmount(amountText) ?? [],
   );
-  return asCents(checkAmount - sumCents(shares));
+  return asCents(checkAmount - sumCents(allocatedAmounts));
 }
 
 /** A draft's row in a list, in the advisor's words. */

@@ -8,18 +8,13 @@ import type { Schemas } from '@/api/types';
 import type { Photo } from '@/device/camera';
 import { useDependencies } from '@/device/dependencies';
 import type { EditedImage, ImageEditor } from '@/device/image-editor';
-import {
-  findCropProblem,
-  planUpload,
-  scaleCorners,
-  scaleToWidth,
-  type CheckCrop,
-} from '@/domain/check-crop';
+import { findCropProblem, scaleCorners, scaleToWidth, type CheckCrop } from '@/domain/check-crop';
 import {
   detectCheckCornersInJpeg,
   DETECTION_THUMBNAIL_WIDTH,
   type Corners,
 } from '@/domain/check-detection';
+import { planUpload } from '@/domain/crop-region';
 import type { CheckSide } from '@/domain/deposit-draft';
 import { createTaskQueue } from '@/storage/task-queue';
 import { useIsOffline } from '@/store/connectivity';

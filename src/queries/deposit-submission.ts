@@ -6,8 +6,8 @@ import { findDeposit, postDeposit } from '@/api/deposit-requests';
 import { ApiError, getErrorMessage, hasErrorCode } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import type { CheckSide, DepositDraft } from '@/domain/deposit-draft';
+import { buildDepositMetadata } from '@/domain/deposit-metadata';
 import { describeRefusal, type Refusal } from '@/domain/deposit-refusals';
-import { buildDepositMetadata } from '@/domain/deposit-rules';
 import { useIsOffline } from '@/store/connectivity';
 
 import { DRAFTS_QUERY_KEY, useDraftStore } from './deposit-drafts';

@@ -36,7 +36,7 @@ export function useDeposits(): DepositsQuery {
   const { data: recentPage, dataUpdatedAt, error } = useRecentDeposits();
   const firstCursor = recentPage?.nextCursor ?? null;
   const [isPaging, setIsPaging] = useState(false);
-  const older = useInfiniteQuery({
+  const olderQuery = useInfiniteQuery({
     queryKey: [...DEPOSITS_QUERY_KEY, 'older', firstCursor],
     queryFn: async ({ pageParam: cursor }) =>
       (await api.get<Schemas['DepositList']>('/deposits', { params: { cursor } })).data,
@@ -44,8 +44,8 @@ export function useDeposits(): DepositsQuery {
     getNextPageParam: (page) => page.nextCursor,
     enabled: isPaging && firstCursor !== null,
   });
-  const olderPages = older.data?.pages;
-  const hasOlderPage = olderPages ? older.hasNextPage : firstCursor !== null;
+  const olderPages = olderQuery.data?.pages;
+  const hasOlderPage = olderPages ? olderQuery.hasNextPage : firstCursor !== null;
 
   return {
     data: useMemo(
@@ -56,26 +56,26 @@ export function useDeposits(): DepositsQuery {
     error,
     refetch: () => queryClient.invalidateQueries({ queryKey: DEPOSITS_QUERY_KEY }),
     hasOlderPage,
-    hasOlderPageFailed: older.isError && !older.isFetching,
+    hasOlderPageFailed: olderQuery.isError && !olderQuery.isFetching,
     fetchOlderPage() {
       if (!hasOlderPage) return;
       setIsPaging(true);
-      void older.fetchNextPage({ cancelRefetch: false });
+      void olderQuery.fetchNextPage({ cancelRefetch: false });
     },
   };
 }
 
 /** One deposit. A recent one comes from the list, so it opens at once and offline. */
 export function useDeposit(depositId: string): DataQuery<Deposit> {
-  const recent = useRecentDeposits();
-  const single = useCachedQuery<Deposit>({
+  const recentQuery = useRecentDeposits();
+  const singleQuery = useCachedQuery<Deposit>({
     queryKey: [...DEPOSITS_QUERY_KEY, 'single', depositId],
     path: `/deposits/${encodeURIComponent(depositId)}`,
   });
-  const listedDeposit = recent.data?.items.find(({ id }) => id === depositId);
-  if (!listedDeposit || recent.dataUpdatedAt <= single.dataUpdatedAt) return single;
-  const { error, refetch } = single;
-  return { data: listedDeposit, dataUpdatedAt: recent.dataUpdatedAt, error, refetch };
+  const listedDeposit = recentQuery.data?.items.find(({ id }) => id === depositId);
+  if (!listedDeposit || recentQuery.dataUpdatedAt <= singleQuery.dataUpdatedAt) return singleQuery;
+  const { error, refetch } = singleQuery;
+  return { data: listedDeposit, dataUpdatedAt: recentQuery.dataUpdatedAt, error, refetch };
 }
 
 /** A check image as a data URI. A remote `<Image>` source would be cached on disk unencrypted. */

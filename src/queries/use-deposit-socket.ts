@@ -23,7 +23,7 @@ export function useDepositSocket(onDepositStatus: (event: DepositStatusEvent) =>
   useEffect(() => {
     if (isOffline) return;
     let isStopped = false;
-    let retryDelay = FIRST_RETRY_DELAY_MS;
+    let retryDelayMs = FIRST_RETRY_DELAY_MS;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
     let closeSocket: (() => void) | undefined;
 
@@ -33,8 +33,8 @@ export function useDepositSocket(onDepositStatus: (event: DepositStatusEvent) =>
 
     function scheduleReconnection(): void {
       closeSocket?.();
-      retryTimer = setTimeout(connectSocket, retryDelay);
-      retryDelay = Math.min(retryDelay * 2, MAX_RETRY_DELAY_MS);
+      retryTimer = setTimeout(connectSocket, retryDelayMs);
+      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     }
 
     async function connectSocket(): Promise<void> {
@@ -43,7 +43,7 @@ export function useDepositSocket(onDepositStatus: (event: DepositStatusEvent) =>
       if (token === null) return scheduleReconnection();
       closeSocket = openSocket(apiUrl, token, {
         onOpen() {
-          retryDelay = FIRST_RETRY_DELAY_MS;
+          retryDelayMs = FIRST_RETRY_DELAY_MS;
           // The server does not replay the events that a closed socket missed.
           refetchDeposits();
         },

@@ -16,7 +16,7 @@ function listBearerTokens(route) {
   return api.getRequests(route).map(({ headers }) => headers.authorization.replace('Bearer ', ''));
 }
 
-function getStatus(application) {
+function getSessionStatus(application) {
   return application.store.getState().session.status;
 }
 
@@ -32,12 +32,19 @@ function waitForRequest(route) {
   return waitFor(() => expect(api.getRequests(route)).toHaveLength(1));
 }
 
-test('a request carries the access token and a 15-second timeout', async () => {
+test('a request has the access token', async () => {
+  const application = await createSignedInApplication();
+
+  await application.api.get('/me');
+
+  expect(listBearerTokens('GET /me')).toEqual(['access-token-1']);
+});
+
+test('a request has a 15-second timeout', async () => {
   const application = await createSignedInApplication();
 
   const response = await application.api.get('/me');
 
-  expect(listBearerTokens('GET /me')).toEqual(['access-token-1']);
   expect(response.config.timeout).toBe(15_000);
 });
 
@@ -110,7 +117,7 @@ describe('after a 401', () => {
     await expect(application.api.get('/me')).rejects.toMatchObject({ status: 401 });
 
     expect(api.getRequests('POST /auth/refresh')).toHaveLength(1);
-    expect(getStatus(application)).toBe('signedOut');
+    expect(getSessionStatus(application)).toBe('signedOut');
   });
 
   test.each([
@@ -160,7 +167,7 @@ describe('after a 401', () => {
     await expect(application.store.dispatch(completeStepUp('000000'))).rejects.toThrow();
 
     expect(api.getRequests('POST /auth/refresh')).toEqual([]);
-    expect(getStatus(application)).toBe('active');
+    expect(getSessionStatus(application)).toBe('active');
   });
 });
 
@@ -185,7 +192,7 @@ describe('when the server has locked the session', () => {
 
     await expect(application.api.get('/me')).rejects.toMatchObject({ status: 403 });
 
-    expect(getStatus(application)).toBe('locked');
+    expect(getSessionStatus(application)).toBe('locked');
   });
 
   test('an app that is past its own timeout locks instead of unlocking', async () => {
@@ -195,7 +202,7 @@ describe('when the server has locked the session', () => {
     await expect(application.api.get('/me')).rejects.toMatchObject({ status: 403 });
 
     expect(api.getRequests('POST /auth/unlock')).toEqual([]);
-    expect(getStatus(application)).toBe('locked');
+    expect(getSessionStatus(application)).toBe('locked');
   });
 });
 

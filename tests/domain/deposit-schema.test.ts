@@ -18,12 +18,12 @@ function getErrors(checkAmountText, allocationFields) {
   );
 }
 
-function buildShares(...amountTexts) {
+function buildAmountFields(...amountTexts) {
   return amountTexts.map((amountText) => ({ amountText }));
 }
 
 test.each(['0.01', '50,000.00'])('a check for %s is valid', async (text) => {
-  expect(await getErrors(text, buildShares(text))).toEqual([]);
+  expect(await getErrors(text, buildAmountFields(text))).toEqual([]);
 });
 
 test.each([
@@ -32,11 +32,11 @@ test.each([
   ['1.005', 'Enter an amount such as 1250.00.'],
   ['50000.01', 'The most you can deposit is $50,000.00.'],
 ])('a check for "%s" is refused', async (text, expected) => {
-  expect(await getErrors(text, buildShares(text))).toContain(expected);
+  expect(await getErrors(text, buildAmountFields(text))).toContain(expected);
 });
 
 test('allocations add up without floating-point error', async () => {
-  expect(await getErrors('0.30', buildShares('0.10', '0.20'))).toEqual([]);
+  expect(await getErrors('0.30', buildAmountFields('0.10', '0.20'))).toEqual([]);
 });
 
 test.each([
@@ -45,7 +45,7 @@ test.each([
   [[], 'Choose at least one account.'],
   [['495', '1', '1', '1', '1', '1'], 'Choose at most 5 accounts.'],
 ])('splitting 500 as %j is refused', async (amountTexts, expected) => {
-  expect(await getErrors('500', buildShares(...amountTexts))).toEqual([expected]);
+  expect(await getErrors('500', buildAmountFields(...amountTexts))).toEqual([expected]);
 });
 
 test.each([

@@ -102,7 +102,7 @@ describe('an unreadable draft', () => {
   });
 });
 
-test('a secure store failure is reported and does not replace the key', async () => {
+test('a secure store failure does not replace the key', async () => {
   const draft = await storeDraft(store);
   const relaunchedStore = createDraftStore(device, '1');
   jest.spyOn(device.secureStore, 'getItem').mockRejectedValueOnce(new Error('Keychain is locked'));

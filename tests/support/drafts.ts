@@ -1,10 +1,18 @@
 import { buildAccount } from '@dev/fake-api/responses/clients';
 
+import { createAllocation } from '@/domain/deposit-allocations';
 import { createDraft } from '@/domain/deposit-draft';
-import { createAllocation } from '@/domain/deposit-rules';
 
 export function buildAllocation(fields = {}) {
   return { ...createAllocation(buildAccount(), 'Margaret Alvarez'), amountText: '500', ...fields };
+}
+
+/** $300 and $200, for two clients. */
+export function buildSplitAllocations() {
+  return [
+    buildAllocation({ amountText: '300' }),
+    buildAllocation({ accountId: '21', clientId: '2', amountText: '200' }),
+  ];
 }
 
 export function buildCorners(left, top, right, bottom) {

@@ -4,11 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryContent } from '@/components/ui/query-content';
 import { ScreenLayout } from '@/components/ui/screen-layout';
-import {
-  copyDepositAmounts,
-  createAllocation,
-  getIneligibilityReason,
-} from '@/domain/deposit-rules';
+import { copyDepositAmounts, createAllocation } from '@/domain/deposit-allocations';
+import { getIneligibilityReason } from '@/domain/deposit-rules';
 import { useClients } from '@/queries/clients';
 import type { DataQuery } from '@/queries/data-query';
 import { useDepositDrafts } from '@/queries/deposit-drafts';

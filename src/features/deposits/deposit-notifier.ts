@@ -4,7 +4,7 @@ import type { DepositStatusEvent } from '@/device/socket';
 import { DEPOSIT_STATUS_LABELS, getLastChangeTime, isBackOfficeStatus } from '@/domain/deposits';
 
 export interface DepositNotifier {
-  /** Shows a back-office decision, once. The alert carries only the reference and the status. */
+  /** Shows a back-office decision, once. It includes only the reference and the status. */
   notifyStatus(event: DepositStatusEvent): void;
   /** Returns the deposits that changed since the previous call on this phone, even before a lock. */
   takeChangedDeposits(deposits: readonly Schemas['Deposit'][]): Promise<Schemas['Deposit'][]>;

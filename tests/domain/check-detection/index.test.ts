@@ -67,7 +67,7 @@ describe('detectCheckCorners', () => {
   const corners = createRectangle(108, 49, 4);
   const check = { corners, color: PAPER };
 
-  it.each<[string, Corners]>([
+  test.each<[string, Corners]>([
     ['across a portrait photo', createRectangle(108, 50)],
     ['along a portrait photo', createRectangle(64, 140)],
     ['tilted clockwise', createRectangle(100, 46, 25)],
@@ -87,7 +87,7 @@ describe('detectCheckCorners', () => {
     expect(getMaxCornerError(detectCheckCorners(image), expected)).toBeLessThan(1);
   });
 
-  it.each([
+  test.each([
     ['wood grain', getOakColor],
     ['granite', getGraniteColor],
     ['a desk lighter than the paper', () => [240, 240, 240]],
@@ -97,7 +97,7 @@ describe('detectCheckCorners', () => {
     expect(getMaxCornerError(detectCheckCorners(image), corners)).toBeLessThan(2);
   });
 
-  it("prefers the paper's edge to a printed border", () => {
+  test("prefers the paper's edge to a printed border", () => {
     const image = drawThumbnail([
       check,
       { corners: createRectangle(100, 41, 4), color: INK },
@@ -107,13 +107,13 @@ describe('detectCheckCorners', () => {
     expect(getMaxCornerError(detectCheckCorners(image), corners)).toBeLessThan(1);
   });
 
-  it('ignores a pen that lies under the check', () => {
+  test('ignores a pen that lies under the check', () => {
     const image = drawThumbnail([{ corners: createRectangle(4, 160, 10), color: PAPER }, check]);
 
     expect(getMaxCornerError(detectCheckCorners(image), corners)).toBeLessThan(1);
   });
 
-  it.each([
+  test.each([
     ['a plain desk', drawThumbnail([])],
     ['bare granite', drawThumbnail([], getGraniteColor)],
     ['square paper', drawThumbnail([{ corners: createRectangle(90, 90), color: PAPER }])],
@@ -123,7 +123,7 @@ describe('detectCheckCorners', () => {
     expect(detectCheckCorners(image)).toBeNull();
   });
 
-  it('finds square paper when the aspect ratio is not limited', () => {
+  test('finds square paper when the aspect ratio is not limited', () => {
     const square = createRectangle(90, 90);
     const image = drawThumbnail([{ corners: square, color: PAPER }]);
 
@@ -136,7 +136,7 @@ describe('detectCheckCorners', () => {
 describe('detectCheckCornersInJpeg', () => {
   afterEach(() => jest.restoreAllMocks());
 
-  it("decodes without Node's Buffer", () => {
+  test("decodes without Node's Buffer", () => {
     const corners = createRectangle(108, 49, 4);
     const bytes = Uint8Array.from(encode(drawThumbnail([{ corners, color: PAPER }]), 85).data);
     jest.spyOn(Buffer, 'alloc').mockImplementation(() => {

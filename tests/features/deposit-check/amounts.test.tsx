@@ -6,7 +6,7 @@ import { buildAllocation } from '@tests/support/drafts';
 
 import { listFiles, pressButton, readStoredDraft, resumeDraft, typeText } from './support';
 
-const shortAllocations = [
+const incompleteAllocations = [
   buildAllocation({ amountText: '300' }),
   buildAllocation({ accountId: '21', numberLast4: '1184', amountText: '150' }),
 ];
@@ -41,13 +41,13 @@ describe('amounts', () => {
   });
 
   test('the unallocated amount is shown', async () => {
-    await resumeDraft({ allocations: shortAllocations });
+    await resumeDraft({ allocations: incompleteAllocations });
 
     expect(screen.getByText('$50.00 left')).toBeOnTheScreen();
   });
 
   test('Review refuses a wrong total before it asks for photos', async () => {
-    await resumeDraft({ allocations: shortAllocations, photos: { front: null, back: null } });
+    await resumeDraft({ allocations: incompleteAllocations, photos: { front: null, back: null } });
 
     await pressButton('Review');
 
@@ -56,7 +56,7 @@ describe('amounts', () => {
   });
 
   test('correcting an amount clears the error', async () => {
-    await resumeDraft({ allocations: shortAllocations });
+    await resumeDraft({ allocations: incompleteAllocations });
     await pressButton('Review');
     await screen.findByRole('alert');
 
@@ -178,17 +178,25 @@ describe('drafts', () => {
 
     expect(await screen.findByText('This draft is gone')).toBeOnTheScreen();
   });
+});
 
-  test('resubmitting copies the amounts under a new idempotency key', async () => {
-    const deposit = buildDeposit({ status: 'Rejected' });
+describe('resubmitting a rejected deposit', () => {
+  const deposit = buildDeposit({ status: 'Rejected' });
+
+  beforeEach(async () => {
     api.respond('GET /deposits/{deposit_id}', deposit);
     await launchSignedIn(`/deposit-check?resubmitDepositId=${deposit.id}`);
-
     await typeText('Check amount', '900');
-
     await screen.findByText(/Draft saved/);
-    const draft = await readStoredDraft();
-    expect(draft.allocations[0].accountId).toBe(deposit.allocations[0].accountId);
-    expect(draft.id).not.toBe(deposit.idempotencyKey);
+  });
+
+  test('copies its account', async () => {
+    const { allocations } = await readStoredDraft();
+
+    expect(allocations[0].accountId).toBe(deposit.allocations[0].accountId);
+  });
+
+  test('uses a new idempotency key', async () => {
+    expect((await readStoredDraft()).id).not.toBe(deposit.idempotencyKey);
   });
 });

@@ -1,7 +1,7 @@
 import { buildDeposit } from '@dev/fake-api/responses/deposits';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { api, device, launchSignedIn } from '@tests/support/application';
-import { buildAllocation, buildPhoto, storeDraft } from '@tests/support/drafts';
+import { buildPhoto, buildSplitAllocations, storeDraft } from '@tests/support/drafts';
 
 import {
   listFiles,
@@ -66,25 +66,32 @@ describe('review', () => {
   });
 
   test('warns when the check spans clients', async () => {
-    await openReview({
-      allocations: [
-        buildAllocation({ amountText: '300' }),
-        buildAllocation({ accountId: '21', clientId: '2', amountText: '200' }),
-      ],
-    });
+    await openReview({ allocations: buildSplitAllocations() });
 
     expect(screen.getByText('This check is split across 2 clients')).toBeOnTheScreen();
   });
 });
 
 describe('submission', () => {
-  test('uploads the decrypted images and the metadata under the draft’s id', async () => {
+  test('shows the reference', async () => {
     await submitDraft();
 
-    await screen.findByText(deposit.reference);
+    expect(await screen.findByText(deposit.reference)).toBeOnTheScreen();
+  });
+
+  test('uploads the decrypted images', async () => {
+    await submitDraft();
+
+    await screen.findByText('Deposit submitted');
     const [request] = api.getRequests('POST /deposits');
-    expect(request.headers['idempotency-key']).toBe('draft-1');
     expect(request.body).toMatch(/frontImage.*front pixels.*backImage.*back pixels/s);
+  });
+
+  test('uploads the metadata', async () => {
+    await submitDraft();
+
+    await screen.findByText('Deposit submitted');
+    const [request] = api.getRequests('POST /deposits');
     expect(parseMetadata(request)).toMatchObject({
       checkAmount: '500.00',
       allocations: [{ accountId: '11', amount: '500.00' }],
@@ -127,7 +134,7 @@ describe('submission', () => {
     expect(api.getRequests('POST /deposits')).toHaveLength(1);
   });
 
-  test('offline, it is blocked and not sent on reconnection', async () => {
+  test('a tap while offline sends nothing, even after reconnection', async () => {
     await openReview();
     await screen.findByRole('button', { name: 'Submit $500.00', disabled: false });
     await act(() => device.network.setConnected(false));

@@ -19,20 +19,20 @@ beforeEach(() => {
   notifier = createDepositNotifier(device, '1');
 });
 
-test.each(['Submitted', 'Cancelled'])('the advisor’s own %s shows no alert', (status) => {
+test.each(['Submitted', 'Cancelled'])('the advisor’s own %s shows no notification', (status) => {
   notifier.notifyStatus({ reference: 'DEP-1', status });
 
   expect(device.notifications.shownNotifications).toEqual([]);
 });
 
-test('a repeated event shows one alert', () => {
+test('a repeated event shows one notification', () => {
   notifier.notifyStatus({ reference: 'DEP-1', status: 'Accepted' });
   notifier.notifyStatus({ reference: 'DEP-1', status: 'Accepted' });
 
   expect(device.notifications.shownNotifications).toHaveLength(1);
 });
 
-test('a failure to show an alert is reported', async () => {
+test('a failure to show a notification is reported', async () => {
   const error = new Error('Notification service unavailable');
   device.notifications.showNotification = () => Promise.reject(error);
 

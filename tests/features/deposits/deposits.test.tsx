@@ -135,7 +135,7 @@ describe('a back-office decision', () => {
     expect(await screen.findByText('Accepted')).toBeOnTheScreen();
   });
 
-  test('becomes an alert with only the reference and the status', async () => {
+  test('becomes a notification with only the reference and the status', async () => {
     await launchSignedIn('/deposits');
 
     (await findOpenSocket()).onDepositStatus({ reference: 'DEP-7K4M-92QX', status: 'Rejected' });
@@ -145,7 +145,7 @@ describe('a back-office decision', () => {
     ]);
   });
 
-  test('made while the app was closed becomes an alert at the next launch', async () => {
+  test('made while the app was closed becomes a notification at the next launch', async () => {
     respondWithDeposit(buildDeposit());
     await launchSignedIn('/deposits');
     await screen.findByText('Submitted');
@@ -187,7 +187,7 @@ test('a lost socket is reopened', async () => {
   expect(await findOpenSocket()).not.toBe(firstSocket);
 });
 
-test('pressing an alert opens Deposits', async () => {
+test('pressing a notification opens Deposits', async () => {
   await launchSignedIn('/');
   await findOpenSocket();
 

@@ -13,8 +13,9 @@ import { ListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useDependencies } from '@/device/dependencies';
 import { indexAccounts, searchEntries } from '@/domain/client-search';
+import { createAllocation } from '@/domain/deposit-allocations';
 import type { DraftAllocation } from '@/domain/deposit-draft';
-import { createAllocation, MAX_ALLOCATION_COUNT } from '@/domain/deposit-rules';
+import { MAX_ALLOCATION_COUNT } from '@/domain/deposit-rules';
 import { useClients } from '@/queries/clients';
 import { spacing } from '@/theme/metrics';
 

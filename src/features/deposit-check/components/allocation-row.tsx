@@ -44,13 +44,13 @@ export function AllocationRow({
   onRemove,
 }: AllocationRowProps): ReactElement {
   const colors = useColors();
+  const maskFreeText = useFreeTextMask();
   const isSingleColumn = useIsSingleColumn();
   const inputWidth = computeInputWidth(allocation.amountText, useWindowDimensions().fontScale);
   const [isFocused, setIsFocused] = useState(false);
   const accountName = formatAccountName(allocation);
-  const validBorderColor = isFocused ? colors.primary : colors.outlineVariant;
-  const maskFreeText = useFreeTextMask();
   const accountError = errors.accountId?.message;
+  const validBorderColor = isFocused ? colors.primary : colors.outlineVariant;
   const borderColor = errors.amountText ? colors.error : validBorderColor;
 
   return (

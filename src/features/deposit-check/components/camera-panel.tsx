@@ -70,7 +70,7 @@ function LiveCamera({
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const capture = useMutation({
+  const captureMutation = useMutation({
     async mutationFn(viewfinder: ViewfinderHandle) {
       const photo = await viewfinder.takePhoto();
       return { photo, detectedCorners: await detectCorners(imageEditor, photo) };
@@ -84,7 +84,7 @@ function LiveCamera({
   function takePhoto(): void {
     if (!viewfinderRef.current) return;
     haptics.playSelection();
-    capture.mutate(viewfinderRef.current, { onSuccess: (result) => onCapture(result) });
+    captureMutation.mutate(viewfinderRef.current, { onSuccess: (result) => onCapture(result) });
   }
 
   return (
@@ -99,7 +99,7 @@ function LiveCamera({
         />
         <GuideFrame />
       </View>
-      {capture.isError ? (
+      {captureMutation.isError ? (
         <Banner tone="error" message="Couldn’t take the photo. Try again." />
       ) : (
         <CaptureInstructions side={side} />
@@ -108,7 +108,7 @@ function LiveCamera({
         <View style={styles.spacer} />
         <Touchable
           aria-label="Take photo"
-          disabled={!isReady || capture.isPending}
+          disabled={!isReady || captureMutation.isPending}
           onPress={takePhoto}
           style={[styles.shutter, { borderColor: colors.onSurface }]}
         >
@@ -118,7 +118,9 @@ function LiveCamera({
               { backgroundColor: isReady ? colors.onSurface : colors.outline },
             ]}
           >
-            {capture.isPending && <ActivityIndicator aria-hidden color={colors.background} />}
+            {captureMutation.isPending && (
+              <ActivityIndicator aria-hidden color={colors.background} />
+            )}
           </View>
         </Touchable>
         <HeaderButton

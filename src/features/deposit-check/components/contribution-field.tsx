@@ -35,6 +35,7 @@ export function ContributionField({
   errorMessage,
   onChange,
 }: ContributionFieldProps): ReactElement {
+  const colors = useColors();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const accountName = formatAccountName(allocation);
   const label = formatContribution(allocation) ?? 'Choose deposit type';
@@ -50,7 +51,7 @@ export function ContributionField({
         onPress={() => setIsSheetOpen(true)}
         style={styles.target}
       >
-        <View style={[styles.chip, { backgroundColor: useColors().primaryContainer }]}>
+        <View style={[styles.chip, { backgroundColor: colors.primaryContainer }]}>
           <Text variant="labelMedium" color="primary" style={styles.label}>
             {label}
           </Text>

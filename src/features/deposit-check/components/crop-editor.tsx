@@ -4,7 +4,6 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { Photo } from '@/device/camera';
 import {
-  layOutPhoto,
   moveCorner,
   scaleCorners,
   translateCorners,
@@ -12,6 +11,7 @@ import {
   type Size,
 } from '@/domain/check-crop';
 import type { Point } from '@/domain/check-detection';
+import { layOutPhoto } from '@/domain/crop-region';
 import { radii, sizes } from '@/theme/metrics';
 import { useColors } from '@/theme/themes';
 

@@ -37,7 +37,7 @@ export function CropPanel({
   const photoQuery = usePreparedPhoto(side, photo, crop);
   const usablePhoto = photoQuery.data?.rejectionMessage === null ? photoQuery.data : null;
   const checkNumber = correctedCheckNumber ?? usablePhoto?.analysis?.micr?.checkNumber ?? null;
-  const save = useMutation({
+  const saveMutation = useMutation({
     mutationFn: (preparedPhoto: PreparedPhoto) =>
       editor.savePhoto(side, preparedPhoto, side === 'front' ? { checkNumber } : {}),
   });
@@ -50,7 +50,7 @@ export function CropPanel({
           ? 'Drag a corner to adjust the crop.'
           : 'Couldn’t find the edges. Drag each corner onto the check.'}
       </SecondaryText>
-      {save.isError ? (
+      {saveMutation.isError ? (
         <Banner tone="error" title="Photo not saved" message="The phone may be out of space." />
       ) : (
         <PhotoStatusBanner
@@ -80,8 +80,8 @@ export function CropPanel({
       <ActionButton
         label="Use photo"
         disabled={!usablePhoto}
-        loading={save.isPending}
-        onPress={() => usablePhoto && save.mutate(usablePhoto, { onSuccess: onSaved })}
+        loading={saveMutation.isPending}
+        onPress={() => usablePhoto && saveMutation.mutate(usablePhoto, { onSuccess: onSaved })}
       />
       {isEditingCheckNumber && (
         <CheckNumberSheet

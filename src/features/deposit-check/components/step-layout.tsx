@@ -28,13 +28,14 @@ function useSystemBack(onBack: (() => void) | undefined): void {
 }
 
 export function StepLayout({ stepNumber, ...props }: StepLayoutProps): ReactElement {
+  const { dataUpdatedAt } = useClients();
   const progress = `${stepNumber} of ${STEP_COUNT}`;
   useSystemBack(props.onBack);
   useAnnouncement(`${props.title}, step ${progress}`);
   return (
     <ScreenLayout
       headerAccessory={<SecondaryText maxFontSizeMultiplier={1.4}>{progress}</SecondaryText>}
-      dataUpdatedAt={useClients().dataUpdatedAt}
+      dataUpdatedAt={dataUpdatedAt}
       {...props}
     />
   );

@@ -11,18 +11,14 @@ import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useDependencies } from '@/device/dependencies';
+import { addAllocation, removeAllocation, setCheckAmount } from '@/domain/deposit-allocations';
 import {
   computeUnallocatedAmount,
   type CheckSide,
   type DraftAmounts,
 } from '@/domain/deposit-draft';
 import type { Refusal } from '@/domain/deposit-refusals';
-import {
-  addAllocation,
-  MAX_ALLOCATION_COUNT,
-  removeAllocation,
-  setCheckAmount,
-} from '@/domain/deposit-rules';
+import { MAX_ALLOCATION_COUNT } from '@/domain/deposit-rules';
 import { asCents, formatCents } from '@/domain/money';
 import { useClients } from '@/queries/clients';
 import { sizes, spacing } from '@/theme/metrics';
@@ -55,6 +51,7 @@ export function AmountsStep({
 }: AmountsStepProps): ReactElement {
   const { draft, saveStatus } = editor;
   const { haptics } = useDependencies();
+  const clientsQuery = useClients();
   const { constraints, errors, setAmounts, updateAllocation, submitForm } = useDepositForm(editor);
   // The picker is open while this is defined.
   const [accountSearch, setAccountSearch] = useState(initialAccountSearch);
@@ -87,7 +84,7 @@ export function AmountsStep({
         </>
       }
     >
-      <ScreenScrollView ref={scrollViewRef} onRefresh={useClients().refetch}>
+      <ScreenScrollView ref={scrollViewRef} onRefresh={clientsQuery.refetch}>
         <SaveFailureBanner editor={editor} />
         {refusal?.fixStep === 'amounts' && <Banner tone="error" message={refusal.message} />}
         {draft.isOutcomeUnknown && (

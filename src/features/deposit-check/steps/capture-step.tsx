@@ -25,6 +25,7 @@ interface CaptureStepProps {
 /** Photographs and crops one side. It is dark in both appearances, as camera apps are. */
 export function CaptureStep({ side, editor, onBack, onSaved }: CaptureStepProps): ReactElement {
   const { fileStore } = useDependencies();
+  const isFocused = useIsFocused();
   const [capturedPhoto, setCapturedPhoto] = useState<CapturedPhoto | null>(null);
   useEffect(() => () => void fileStore.clearPhotoCache(), [fileStore]);
 
@@ -35,7 +36,7 @@ export function CaptureStep({ side, editor, onBack, onSaved }: CaptureStepProps)
 
   return (
     <ThemeProvider theme={darkTheme}>
-      {useIsFocused() && <StatusBar style="light" />}
+      {isFocused && <StatusBar style="light" />}
       <StepLayout
         title={`${CHECK_SIDE_LABELS[side]} of check`}
         stepNumber={2}

@@ -7,12 +7,12 @@ import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Icon } from '@/components/ui/icon';
 import { SecondaryText } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { CHECK_ASPECT_RATIO } from '@/domain/check-crop';
 import { useDepositImageUri } from '@/queries/deposits';
 import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/themes';
 
-/** A personal check is 6 by 2.75 inches. */
-const CHECK_ASPECT_RATIO = 6 / 2.75;
+const ENLARGED_HEIGHT = 312;
 
 export function CheckImages({ deposit }: { deposit: Schemas['Deposit'] }): ReactElement {
   return (
@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.thumbnail,
     borderWidth: 1,
   },
-  enlarged: { height: 312, width: 312 * CHECK_ASPECT_RATIO },
+  enlarged: { height: ENLARGED_HEIGHT, width: ENLARGED_HEIGHT * CHECK_ASPECT_RATIO },
 });

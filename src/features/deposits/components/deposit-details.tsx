@@ -19,7 +19,7 @@ import { StatusTimeline } from './status-timeline';
 
 export function DepositDetails({ deposit }: { deposit: Schemas['Deposit'] }): ReactElement {
   const maskFreeText = useFreeTextMask();
-  const isStopped = deposit.status === 'Rejected' || deposit.status === 'Cancelled';
+  const isRejectedOrCancelled = deposit.status === 'Rejected' || deposit.status === 'Cancelled';
   return (
     <>
       <View style={styles.summary}>
@@ -41,7 +41,7 @@ export function DepositDetails({ deposit }: { deposit: Schemas['Deposit'] }): Re
       </Section>
       <ListGroup>
         <DetailRow label="Reference" value={deposit.reference} />
-        {!isStopped && (
+        {!isRejectedOrCancelled && (
           <DetailRow label="Processing date" value={formatDate(deposit.processingDate)} />
         )}
         <DetailRow

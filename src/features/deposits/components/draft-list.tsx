@@ -17,7 +17,7 @@ import { useDiscardDraft } from '@/queries/deposit-drafts';
 import { sizes, spacing } from '@/theme/metrics';
 
 export function DraftList({ drafts }: { drafts: readonly DepositDraft[] }): ReactElement {
-  const discard = useDiscardDraft();
+  const discardMutation = useDiscardDraft();
   const [draftToDiscard, setDraftToDiscard] = useState<DepositDraft | null>(null);
   return (
     <View>
@@ -28,14 +28,14 @@ export function DraftList({ drafts }: { drafts: readonly DepositDraft[] }): Reac
             <DraftRow key={draft.id} draft={draft} onDiscard={() => setDraftToDiscard(draft)} />
           ))}
         </ListGroup>
-        {discard.isError && (
+        {discardMutation.isError && (
           <Banner tone="error" message="Couldn’t discard the draft. Try again." />
         )}
       </View>
       {draftToDiscard !== null && (
         <DiscardDraftSheet
           isOutcomeUnknown={draftToDiscard.isOutcomeUnknown}
-          onConfirm={() => discard.mutate(draftToDiscard.id)}
+          onConfirm={() => discardMutation.mutate(draftToDiscard.id)}
           onDismiss={() => setDraftToDiscard(null)}
         />
       )}

@@ -8,7 +8,7 @@ import { useDiscardDraft, useUnreadableDraftIds } from '@/queries/deposit-drafts
 /** Counts the drafts that cannot be read, and discards them one at a time. */
 export function UnreadableDraftBanner(): ReactElement | null {
   const draftIds = useUnreadableDraftIds().data ?? [];
-  const discard = useDiscardDraft();
+  const discardMutation = useDiscardDraft();
   const [isConfirming, setIsConfirming] = useState(false);
   const [draftId] = draftIds;
   if (draftId === undefined) return null;
@@ -19,7 +19,7 @@ export function UnreadableDraftBanner(): ReactElement | null {
         icon="file-alert-outline"
         title={`${formatCount(draftIds.length, 'draft')} can’t be opened`}
         message={
-          discard.isError
+          discardMutation.isError
             ? 'Couldn’t discard the draft. Try again.'
             : 'If a check you started isn’t listed below, start its deposit again.'
         }
@@ -28,7 +28,7 @@ export function UnreadableDraftBanner(): ReactElement | null {
       {isConfirming && (
         <DiscardDraftSheet
           isOutcomeUnknown
-          onConfirm={() => discard.mutate(draftId)}
+          onConfirm={() => discardMutation.mutate(draftId)}
           onDismiss={() => setIsConfirming(false)}
         />
       )}
