@@ -1,15 +1,27 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { darkPalette, lightPalette } from '../../src/theme/palettes';
 import { PHONE_INSETS, setSafeArea } from './safe-area';
 import { expect } from './test';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const TRANSITION_DURATION_MS = 300;
+const PALETTES = { dark: darkPalette, light: lightPalette };
 const OTHER_VIEWPORTS = {
   small: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
   tablet: { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
 };
+
+/** Returns once the app has rendered the theme, which is when it sets the body's background. */
+async function setColorScheme(page: Page, colorScheme) {
+  const [red, green, blue] = Buffer.from(PALETTES[colorScheme].background.slice(1), 'hex');
+  await page.emulateMedia({ colorScheme });
+  await expect(page.locator('body')).toHaveCSS(
+    'background-color',
+    `rgb(${red}, ${green}, ${blue})`,
+  );
+}
 
 async function saveScreenshot(page: Page, fileName) {
   await page.waitForTimeout(TRANSITION_DURATION_MS);
@@ -29,7 +41,7 @@ async function findSeriousViolations(page: Page) {
 }
 
 /**
- * Saves what the page shows in dark and light, and checks it with axe-core. `isContent` adds a
+ * Saves what the page shows in dark and light, and checks both with axe-core. `isContent` adds a
  * small phone and a tablet.
  */
 export async function captureState(
@@ -39,11 +51,12 @@ export async function captureState(
 ) {
   // A phone has no hover state.
   if (!isDragging) await page.mouse.move(0, 0);
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await saveScreenshot(page, `${name}-${colorScheme}`);
+  for (const colorScheme of ['dark', 'light']) {
+    const fileName = `${name}-${colorScheme}`;
+    await setColorScheme(page, colorScheme);
+    await saveScreenshot(page, fileName);
+    expect.soft(await findSeriousViolations(page), fileName).toEqual([]);
   }
-  expect.soft(await findSeriousViolations(page), name).toEqual([]);
   if (!isContent) return;
 
   const phoneViewport = page.viewportSize();
