@@ -7,14 +7,11 @@ import {
   selectSection,
   startScrubbing,
 } from '../support/account';
-import { captureState } from '../support/capture-state';
-import { goBack, openAccount, searchClients } from '../support/navigation';
+import { captureState, captureWithText } from '../support/capture-state';
+import { goBack, openAccount, pressButton, searchClients } from '../support/navigation';
+import { suspendRequests } from '../support/requests';
 import { logins, signIn } from '../support/session';
 import { expect, test } from '../support/test';
-
-async function pressButton(page: Page, name) {
-  await page.getByRole('button', { name }).first().click();
-}
 
 async function captureDetail(page: Page, rowName, stateName, options = {}) {
   await pressButton(page, rowName);
@@ -103,7 +100,7 @@ test('activity and orders', async ({ page }) => {
   await scrollList(page, 20_000);
   await captureState(page, 'activity-page-error');
 
-  await page.evaluate('window.device.network.setConnected(false)');
+  await page.evaluate(() => window.device.network.setConnected(false));
   await expect(page.getByText('isn’t available offline')).toBeVisible();
   await scrollList(page, 20_000);
   await captureState(page, 'activity-offline');
@@ -131,19 +128,14 @@ test('extreme amounts and short histories', async ({ page }) => {
 });
 
 test('an account that is not cached', async ({ page }) => {
-  let releaseRequests;
-  const release = new Promise((resolve) => (releaseRequests = resolve));
-  await page.route(/\/(account-snapshots|snapshot)\b/, async (route) => {
-    await release;
-    await route.fulfill({ status: 500, json: {} });
-  });
+  const failRequests = await suspendRequests(page, /snapshot/);
   await signIn(page);
   await selectSection(page, 'All accounts');
   await searchClients(page, 'Alvarez 4821');
   await pressButton(page, '4821');
   await captureState(page, 'account-loading');
 
-  releaseRequests();
+  failRequests();
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureState(page, 'account-error');
 });
@@ -162,8 +154,9 @@ test('a new account with a custodian’s long descriptions', async ({ page }) =>
   });
   await signIn(page);
   await openAccount(page, 'Margaret Alvarez', '4821');
-  await page.getByText('net of deposits, since').waitFor();
-  await captureState(page, 'account-short-history', { isContent: true });
+  await captureWithText(page, 'net of deposits, since', 'account-short-history', {
+    isContent: true,
+  });
 
   await selectPinnedTab(page, 'Positions');
   await captureState(page, 'account-long-description', { isContent: true });

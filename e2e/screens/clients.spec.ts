@@ -1,17 +1,11 @@
-import type { Page } from '@playwright/test';
-
 import { scrollList } from '../support/account';
 import { API_URL } from '../support/addresses';
-import { captureState } from '../support/capture-state';
+import { captureState, captureWithText } from '../support/capture-state';
 import { startDeposit } from '../support/deposit-check';
-import { goBack, openClient, openTab, searchClients } from '../support/navigation';
+import { goBack, openClient, openTab, pressButton, searchClients } from '../support/navigation';
 import { suspendRequests } from '../support/requests';
 import { logins, resumeAfterMinutes, signIn } from '../support/session';
 import { test } from '../support/test';
-
-async function pressButton(page: Page, name) {
-  await page.getByRole('button', { name }).click();
-}
 
 test('Clients', async ({ page }) => {
   const failRequests = await suspendRequests(page, /^\/(clients|alerts)$/);
@@ -26,8 +20,7 @@ test('Clients', async ({ page }) => {
   await openTab(page, 'Clients');
   await captureState(page, 'clients-error');
   await pressButton(page, 'Try again');
-  await page.getByText('Total book value').waitFor();
-  await captureState(page, 'clients-content', { isContent: true });
+  await captureWithText(page, 'Total book value', 'clients-content', { isContent: true });
 
   await pressButton(page, 'Sort');
   await captureState(page, 'clients-sort');
@@ -67,16 +60,15 @@ test('Client, holders and alerts', async ({ page }) => {
   await captureState(page, 'client-holdings-end');
   await goBack(page);
 
-  const failHolders = await suspendRequests(page, /^\/holdings$/);
+  const failHolderRequests = await suspendRequests(page, /^\/holdings$/);
   await searchClients(page, 'aapl');
   await pressButton(page, 'Held by');
   await captureState(page, 'holders-loading');
-  failHolders();
+  failHolderRequests();
   await captureState(page, 'holders-error');
   await page.unrouteAll();
   await pressButton(page, 'Try again');
-  await page.getByText('Chen Family Trust').waitFor();
-  await captureState(page, 'holders-content', { isContent: true });
+  await captureWithText(page, 'Chen Family Trust', 'holders-content', { isContent: true });
 
   await pressButton(page, 'Hide amounts');
   await page.evaluate(() => window.device.network.setConnected(false));
@@ -107,8 +99,7 @@ test('Client, holders and alerts', async ({ page }) => {
 
 test('Extreme names, amounts and missing details', async ({ page }) => {
   await signIn(page, logins.edgeCases);
-  await page.getByText('Total book value').waitFor();
-  await captureState(page, 'clients-extreme');
+  await captureWithText(page, 'Total book value', 'clients-extreme');
   await searchClients(page, '');
   await captureState(page, 'clients-extreme-search', { isContent: true });
   const statesByName = {
@@ -125,8 +116,7 @@ test('Extreme names, amounts and missing details', async ({ page }) => {
   }
   await searchClients(page, 'spy');
   await pressButton(page, 'Held by');
-  await page.getByText('Held across your book').waitFor();
-  await captureState(page, 'holders-extreme', { isContent: true });
+  await captureWithText(page, 'Held across your book', 'holders-extreme', { isContent: true });
   await goBack(page);
   await page.route(`${API_URL}/holdings?*`, (route) => route.fulfill({ json: { items: [] } }));
   await searchClients(page, 'tsla');
@@ -141,20 +131,17 @@ test('An open draft, a failed refresh and a reassigned client', async ({ page })
   await signIn(page);
   await startDeposit(page, '500');
   await goBack(page);
-  await page.getByText('Unfinished deposit').waitFor();
-  await captureState(page, 'clients-draft');
+  await captureWithText(page, 'Unfinished deposit', 'clients-draft');
 
   await page.route(`${API_URL}/clients`, (route) => route.fulfill({ status: 500 }));
   await resumeAfterMinutes(page, 1);
-  await page.getByText('Couldn’t refresh.').waitFor();
-  await captureState(page, 'clients-stale');
+  await captureWithText(page, 'Couldn’t refresh.', 'clients-stale');
 
   await openClient(page, 'Margaret Alvarez');
   await captureState(page, 'client-stale');
   await page.route(`${API_URL}/clients`, (route) => route.fulfill({ json: { items: [] } }));
   await pressButton(page, 'Try again');
-  await page.getByText('Client not available').waitFor();
-  await captureState(page, 'client-unavailable');
+  await captureWithText(page, 'Client not available', 'client-unavailable');
 });
 
 test('A client whose data is not saved', async ({ page }) => {
@@ -181,12 +168,10 @@ test('A draft from yesterday', async ({ page }) => {
   await goBack(page);
   await resumeAfterMinutes(page, 5);
   await openTab(page, 'Alerts');
-  await page.getByText('Draft from yesterday').waitFor();
-  await captureState(page, 'alerts-draft');
+  await captureWithText(page, 'Draft from yesterday', 'alerts-draft');
 });
 
 test('No clients', async ({ page }) => {
   await signIn(page, logins.noClients);
-  await page.getByText('No clients assigned to your rep code.').waitFor();
-  await captureState(page, 'clients-empty');
+  await captureWithText(page, 'No clients assigned to your rep code.', 'clients-empty');
 });

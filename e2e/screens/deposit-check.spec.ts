@@ -1,5 +1,5 @@
 import { API_URL } from '../support/addresses';
-import { captureState } from '../support/capture-state';
+import { captureState, captureWithText } from '../support/capture-state';
 import {
   allocateCheck,
   captureCheck,
@@ -20,11 +20,6 @@ function respondToPost(page, path, status, json) {
   );
 }
 
-async function captureWhenShown(page, text, name, options) {
-  await page.getByText(text).last().waitFor();
-  await captureState(page, `deposit-check-${name}`, options);
-}
-
 /** Navigates without a reload, which would lock the session. */
 function openPath(page, path) {
   return page.evaluate((url) => {
@@ -43,37 +38,39 @@ test('Deposit check', async ({ page }) => {
   await startDeposit(page, '');
   await captureState(page, 'deposit-check-empty');
   await getButton(page, 'Review').click();
-  await captureWhenShown(page, 'Enter the check amount.', 'empty-errors');
+  await captureWithText(page, 'Enter the check amount.', 'deposit-check-empty-errors');
   await page.getByLabel('Check amount').fill('1500');
   await allocateCheck(page, [
     ['4821', '400'],
     ['0937', '1000'],
   ]);
   await getButton(page, 'Review').click();
-  await captureWhenShown(page, 'Allocations must total', 'mismatch');
+  await captureWithText(page, 'Allocations must total', 'deposit-check-mismatch');
   await page.getByLabel(/Amount for .*4821/).fill('500');
   await chooseContribution(page);
   await captureState(page, 'deposit-check-amounts', { isContent: true });
   await getButton(page, /Contribution for/).click();
-  await captureWhenShown(page, 'Rollover', 'contribution-sheet');
+  await captureWithText(page, 'Rollover', 'deposit-check-contribution-sheet');
   await page.getByRole('radio', { checked: true }).click();
   await getButton(page, 'Discard draft').click();
-  await captureWhenShown(page, 'Discard this draft?', 'discard-sheet');
+  await captureWithText(page, 'Discard this draft?', 'deposit-check-discard-sheet');
   await getButton(page, 'Keep draft').click();
 
   await getButton(page, 'Review').click();
   await captureCamera(page, 'front');
   await getButton(page, 'Take photo').click();
-  await captureWhenShown(page, 'Clear and readable', 'crop', { isContent: true });
+  await captureWithText(page, 'Clear and readable', 'deposit-check-crop', { isContent: true });
   await getButton(page, 'Edit').click();
-  await captureWhenShown(page, 'Number in the top right', 'check-number-sheet');
+  await captureWithText(page, 'Number in the top right', 'deposit-check-check-number-sheet');
   await getButton(page, 'Save').click();
   await getButton(page, 'Use photo').click();
   await captureCamera(page, 'back');
   await captureSide(page);
-  await captureWhenShown(page, 'Daily cut-off', 'review', { isContent: true });
+  await captureWithText(page, 'Daily cut-off', 'deposit-check-review', { isContent: true });
   await getButton(page, 'Submit $1,500.00').click();
-  await captureWhenShown(page, 'Deposit submitted', 'confirmation', { isContent: true });
+  await captureWithText(page, 'Deposit submitted', 'deposit-check-confirmation', {
+    isContent: true,
+  });
 });
 
 test('Deposit check: capture problems', async ({ page }) => {
@@ -81,7 +78,7 @@ test('Deposit check: capture problems', async ({ page }) => {
   await startDeposit(page, '1500');
   await page.evaluate(() => (window.device.camera.isPromptAccepted = false));
   await getButton(page, 'Photograph front').click();
-  await captureWhenShown(page, 'Allow camera access', 'camera-denied');
+  await captureWithText(page, 'Allow camera access', 'deposit-check-camera-denied');
   await page.evaluate(() => (window.device.camera.isPromptAccepted = true));
   await getButton(page, 'Back').click();
   await getButton(page, 'Photograph front').click();
@@ -91,23 +88,23 @@ test('Deposit check: capture problems', async ({ page }) => {
     message: 'The front photo is blurry. Hold the phone steady and retake it.',
   });
   await getButton(page, 'Take photo').click();
-  await captureWhenShown(page, 'is blurry', 'crop-refused');
+  await captureWithText(page, 'is blurry', 'deposit-check-crop-refused');
   await getButton(page, 'Rotate').click();
-  await captureWhenShown(page, 'is sideways', 'crop-sideways');
+  await captureWithText(page, 'is sideways', 'deposit-check-crop-sideways');
   await page.route(`${API_URL}/deposits/image-analysis`, () => {}, { times: 1 });
   await getButton(page, 'Rotate').click();
-  await captureWhenShown(page, 'Checking the photo', 'crop-loading');
+  await captureWithText(page, 'Checking the photo', 'deposit-check-crop-loading');
   await getButton(page, 'Retake').click();
   await respondToPost(page, '/deposits/image-analysis', 200, {
     warnings: ['glare', 'micr_unread'],
     micr: null,
   });
   await getButton(page, 'Take photo').click();
-  await captureWhenShown(page, 'Glare may hide', 'crop-warning');
+  await captureWithText(page, 'Glare may hide', 'deposit-check-crop-warning');
   await getButton(page, 'Use photo').click();
   await page.evaluate(() => window.device.network.setConnected(false));
   await getButton(page, 'Take photo').click();
-  await captureWhenShown(page, 'Not checked yet', 'crop-offline');
+  await captureWithText(page, 'Not checked yet', 'deposit-check-crop-offline');
 
   await getButton(page, 'Retake').click();
   await getButton(page, 'Back').click();
@@ -115,7 +112,7 @@ test('Deposit check: capture problems', async ({ page }) => {
     window.device.cryptography.encrypt = () => Promise.reject(new Error('Encryption failed'));
   });
   await page.getByLabel('Check amount').fill('1600');
-  await captureWhenShown(page, 'Draft not saved', 'save-error');
+  await captureWithText(page, 'Draft not saved', 'deposit-check-save-error');
 });
 
 test('Deposit check: submission problems', async ({ page }) => {
@@ -126,24 +123,24 @@ test('Deposit check: submission problems', async ({ page }) => {
     ['1184', '1000'],
   ]);
   await searchAccounts(page, 'ellery');
-  await captureWhenShown(page, 'Trustee certification', 'picker', { isContent: true });
+  await captureWithText(page, 'Trustee certification', 'deposit-check-picker', { isContent: true });
   await page.getByLabel('Search accounts').fill('zzz');
-  await captureWhenShown(page, 'No matching accounts', 'picker-filtered-empty');
+  await captureWithText(page, 'No matching accounts', 'deposit-check-picker-filtered-empty');
   await getButton(page, 'Done').click();
   await captureCheck(page);
 
   await page.evaluate(() => window.device.network.setConnected(false));
-  await captureWhenShown(page, 'while offline', 'review-offline');
+  await captureWithText(page, 'while offline', 'deposit-check-review-offline');
   await page.evaluate(() => window.device.network.setConnected(true));
   await respondToPost(page, '/deposits', 409, {
     code: 'duplicate_check',
     reference: 'DEP-7K4M-92QX',
   });
   await getButton(page, 'Submit $1,500.00').click();
-  await captureWhenShown(page, 'already been deposited', 'review-refused');
+  await captureWithText(page, 'already been deposited', 'deposit-check-review-refused');
   await page.route(`${API_URL}/deposits`, (route) => route.abort('timedout'));
   await getButton(page, 'Submit $1,500.00').click();
-  await captureWhenShown(page, 'Retrying is safe', 'review-unknown-outcome');
+  await captureWithText(page, 'Retrying is safe', 'deposit-check-review-unknown-outcome');
 });
 
 test('Deposit check: extreme names and hidden amounts', async ({ page }) => {
@@ -155,7 +152,9 @@ test('Deposit check: extreme names and hidden amounts', async ({ page }) => {
   await captureState(page, 'deposit-check-picker-amounts-hidden');
   await getButton(page, 'Done').click();
   await getButton(page, 'Review').click();
-  await captureWhenShown(page, 'The most you can deposit', 'over-limit', { isContent: true });
+  await captureWithText(page, 'The most you can deposit', 'deposit-check-over-limit', {
+    isContent: true,
+  });
 });
 
 test('Deposit check: accounts and camera unavailable', async ({ page }) => {
@@ -173,7 +172,7 @@ test('Deposit check: accounts and camera unavailable', async ({ page }) => {
 
   await page.evaluate(() => window.device.camera.queuedImageUris.push('data:,not-an-image'));
   await getButton(page, 'Photograph front').click();
-  await captureWhenShown(page, 'The camera didn’t start', 'camera-error');
+  await captureWithText(page, 'The camera didn’t start', 'deposit-check-camera-error');
 });
 
 test('Deposit check: nothing to open', async ({ page }) => {
@@ -186,10 +185,12 @@ test('Deposit check: nothing to open', async ({ page }) => {
     window.device.cryptography.decrypt = () => Promise.reject(new Error('Decryption failed'));
   });
   await resumeAfterMinutes(page, 1);
-  await captureWhenShown(page, 'can’t be opened', 'draft-unreadable', { isContent: true });
+  await captureWithText(page, 'can’t be opened', 'deposit-check-draft-unreadable', {
+    isContent: true,
+  });
 
   await openPath(page, '/deposit-check?draftId=missing');
-  await captureWhenShown(page, 'This draft is gone', 'draft-missing');
+  await captureWithText(page, 'This draft is gone', 'deposit-check-draft-missing');
 
   await suspendRequests(page, /^\/deposits\/0$/);
   await openPath(page, '/deposit-check?resubmitDepositId=0');

@@ -1,25 +1,26 @@
 import { API_URL } from '../support/addresses';
-import { captureState } from '../support/capture-state';
+import { captureState, captureWithText } from '../support/capture-state';
 import { addSymbols, getQuoteButton, submitSymbol } from '../support/market';
-import { goBack, openTab } from '../support/navigation';
+import { goBack, openTab, pressButton } from '../support/navigation';
 import { logins, signIn } from '../support/session';
 import { test } from '../support/test';
 
 const MARKET_URLS = `${API_URL}/market/**`;
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).first().click();
-}
-
-async function openFilledMarket(page, login = logins.main) {
-  await signIn(page, login);
+async function openMarketWithWatchlist(page) {
+  await signIn(page);
   await openTab(page, 'Market');
   await addSymbols(page, ['AAPL', 'BRK.B', 'VTI', 'ZZZZ']);
   await page.getByText('ZZZZ added').waitFor({ state: 'hidden' });
 }
 
+async function reopenMarket(page) {
+  await openTab(page, 'Settings');
+  await openTab(page, 'Market');
+}
+
 test('Market and its watchlist', async ({ page }) => {
-  await openFilledMarket(page);
+  await openMarketWithWatchlist(page);
   await captureState(page, 'market-content', { isContent: true });
 
   await pressButton(page, 'Add symbol');
@@ -39,8 +40,7 @@ test('Market and its watchlist', async ({ page }) => {
   await getQuoteButton(page, 'S&P 500').getByText('As of').waitFor();
   await captureState(page, 'market-stale', { isContent: true });
   await getQuoteButton(page, 'AAPL').click();
-  await page.getByText('Couldn’t refresh the quote.').waitFor();
-  await captureState(page, 'quote-stale');
+  await captureWithText(page, 'Couldn’t refresh the quote.', 'quote-stale');
   await page.unrouteAll();
   await goBack(page);
   await page.getByText('Couldn’t refresh quotes.').waitFor({ state: 'hidden' });
@@ -49,20 +49,13 @@ test('Market and its watchlist', async ({ page }) => {
   await captureState(page, 'market-offline');
 });
 
-test('Quotes and articles', async ({ page }) => {
-  await openFilledMarket(page);
-  const captures = { AAPL: 'quote-content', ZZZZ: 'quote-unlisted', 'S&P 500': 'quote-index' };
-  for (const [title, name] of Object.entries(captures)) {
+test('Quotes', async ({ page }) => {
+  await openMarketWithWatchlist(page);
+  const statesByTitle = { AAPL: 'quote-content', ZZZZ: 'quote-unlisted', 'S&P 500': 'quote-index' };
+  for (const [title, name] of Object.entries(statesByTitle)) {
     await getQuoteButton(page, title).click();
     await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
     await captureState(page, name, { isContent: title === 'AAPL' });
-    await goBack(page);
-  }
-
-  for (const outcome of ['success', 'pending', 'failure'] as const) {
-    await page.evaluate((value) => window.device.ArticleView.setOutcome(value), outcome);
-    await pressButton(page, 'Sample feed');
-    await captureState(page, `article-${outcome}`, { isContent: outcome === 'failure' });
     await goBack(page);
   }
 
@@ -73,6 +66,16 @@ test('Quotes and articles', async ({ page }) => {
   await captureState(page, 'quote-amounts-hidden');
 });
 
+test('Articles', async ({ page }) => {
+  await openMarketWithWatchlist(page);
+  for (const outcome of ['success', 'pending', 'failure'] as const) {
+    await page.evaluate((value) => window.device.ArticleView.setOutcome(value), outcome);
+    await pressButton(page, 'Sample feed');
+    await captureState(page, `article-${outcome}`, { isContent: outcome === 'failure' });
+    await goBack(page);
+  }
+});
+
 test('Market without content', async ({ page }) => {
   const pendingRoutes = [];
   await page.route(MARKET_URLS, (route) => pendingRoutes.push(route));
@@ -81,23 +84,16 @@ test('Market without content', async ({ page }) => {
   await captureState(page, 'market-loading');
 
   for (const route of pendingRoutes) await route.fulfill({ status: 503 });
-  await page.getByText('Couldn’t load the indices.').waitFor();
-  await captureState(page, 'market-error');
+  await captureWithText(page, 'Couldn’t load the indices.', 'market-error');
 
-  const reopenMarket = async () => {
-    await openTab(page, 'Settings');
-    await openTab(page, 'Market');
-  };
   const json = { isConfigured: false, sourceLabel: null, items: [] };
   await page.route(MARKET_URLS, (route) => route.fulfill({ json }));
-  await reopenMarket();
-  await page.getByText('Your firm hasn’t set up market data').waitFor();
-  await captureState(page, 'market-not-configured');
+  await reopenMarket(page);
+  await captureWithText(page, 'Your firm hasn’t set up market data', 'market-not-configured');
 
   await page.unrouteAll();
-  await reopenMarket();
-  await page.getByText('S&P 500').waitFor();
-  await captureState(page, 'market-empty');
+  await reopenMarket(page);
+  await captureWithText(page, 'S&P 500', 'market-empty');
 
   await pressButton(page, 'Add all');
   await pressButton(page, 'Held by');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { captureState } from '../support/capture-state';
+import { captureState, captureWithText } from '../support/capture-state';
 import {
   enterSmsCode,
   logins,
@@ -11,17 +11,12 @@ import {
 } from '../support/session';
 import { test } from '../support/test';
 
-function clickButton(page: Page, name) {
+function pressLastButton(page: Page, name) {
   return page.getByRole('button', { name }).last().click();
 }
 
 function configureBiometrics(page: Page, changes) {
   return page.evaluate((values) => void Object.assign(window.device.biometrics, values), changes);
-}
-
-async function captureWithText(page: Page, text, name, options?) {
-  await page.getByText(text).last().waitFor();
-  await captureState(page, name, options);
 }
 
 test('Sign-in', async ({ page }) => {
@@ -31,17 +26,17 @@ test('Sign-in', async ({ page }) => {
   };
   await page.goto('/');
   await captureWithText(page, 'User ID', 'sign-in-content', { isContent: true });
-  await clickButton(page, 'Sign in');
+  await pressLastButton(page, 'Sign in');
   await captureWithText(page, 'Enter your user ID.', 'sign-in-required');
   await submitCredentials(page, unknownLogin);
   await captureWithText(page, 'Invalid credentials', 'sign-in-error');
 
   const json = { code: 'account_locked', message: 'Locked', retryAfter: 900 };
   await page.route('**/auth/login', (route) => route.fulfill({ status: 423, json }));
-  await clickButton(page, 'Sign in');
+  await pressLastButton(page, 'Sign in');
   await captureWithText(page, 'Your account is locked', 'sign-in-locked');
   await page.evaluate(() => window.device.network.setConnected(false));
-  await clickButton(page, 'Sign in');
+  await pressLastButton(page, 'Sign in');
   await captureWithText(page, 'Can’t reach your firm', 'sign-in-offline');
 });
 
@@ -49,7 +44,7 @@ test('Second factor and opt-in', async ({ page }) => {
   await page.goto('/');
   await submitCredentials(page, logins.authenticator);
   await captureWithText(page, 'authenticator app', 'second-factor-authenticator');
-  await clickButton(page, 'Back');
+  await pressLastButton(page, 'Back');
   await submitCredentials(page, logins.main);
   await page.getByLabel('6-digit code').fill('407');
   await captureState(page, 'second-factor-content', { isContent: true });
@@ -71,13 +66,13 @@ test('Unlock', async ({ page }) => {
   await resumeAfterMinutes(page, 16);
   await captureWithText(page, 'was cancelled', 'unlock-content', { isContent: true });
   await configureBiometrics(page, { promptFailure: 'lockedOut' });
-  await clickButton(page, 'Unlock with Face ID');
+  await pressLastButton(page, 'Unlock with Face ID');
   await captureWithText(page, 'is paused', 'unlock-locked-out');
-  await clickButton(page, 'Use password instead');
+  await pressLastButton(page, 'Use password instead');
   await captureWithText(page, 'Use your password', 'sign-in-fallback');
-  await clickButton(page, 'Back');
+  await pressLastButton(page, 'Back');
   await page.evaluate(() => window.device.biometrics.changeEnrollment());
-  await clickButton(page, 'Unlock with Face ID');
+  await pressLastButton(page, 'Unlock with Face ID');
   await captureWithText(page, 'biometric unlock is off', 'sign-in-biometrics-changed');
 });
 
@@ -85,17 +80,17 @@ test('Settings', async ({ page }) => {
   await signIn(page, logins.main, { usesBiometrics: true });
   await page.getByRole('tab', { name: 'Settings' }).click();
   await captureWithText(page, 'All accounts saved', 'settings-content', { isContent: true });
-  await clickButton(page, 'Privacy and disclosures');
+  await pressLastButton(page, 'Privacy and disclosures');
   await captureWithText(page, 'Usage data', 'privacy-content', { isContent: true });
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Sign out');
+  await pressLastButton(page, 'Back');
+  await pressLastButton(page, 'Sign out');
   await captureWithText(page, 'Stay signed in', 'settings-sign-out');
-  await clickButton(page, 'Stay signed in');
+  await pressLastButton(page, 'Stay signed in');
 
   await page.evaluate(() => (window.device.notifications.permission = 'undetermined'));
   await resumeAfterMinutes(page, 0);
   await captureWithText(page, 'Notifications are off', 'settings-permission-denied');
-  await clickButton(page, 'Allow');
+  await pressLastButton(page, 'Allow');
 
   await page.evaluate(() => window.device.network.setConnected(false));
   await page.getByRole('tab', { name: '15 min' }).click();

@@ -68,3 +68,9 @@ export async function captureState(
   await page.setViewportSize(phoneViewport);
   await setSafeArea(page, PHONE_INSETS);
 }
+
+/** Captures the state once the page shows `text`. */
+export async function captureWithText(page: Page, text, name, options = {}) {
+  await page.getByText(text).last().waitFor();
+  await captureState(page, name, options);
+}

@@ -27,3 +27,8 @@ export async function openAccount(page: Page, fullName, numberLast4) {
 export async function goBack(page: Page) {
   await page.getByRole('button', { name: 'Back', exact: true }).click();
 }
+
+/** Presses the first button whose name contains `name`. */
+export async function pressButton(page: Page, name) {
+  await page.getByRole('button', { name }).first().click();
+}
