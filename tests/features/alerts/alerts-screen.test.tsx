@@ -30,12 +30,16 @@ async function performDismissAction() {
   });
 }
 
-test('the tab counts the server’s alerts and drafts from an earlier day', async () => {
+async function saveOldDraft() {
   const draft = createDraft('draft-1', {
     checkAmountText: '50',
     updatedAt: Date.parse('2026-03-02'),
   });
   await createDraftStore(device, advisor.id).saveDraft(draft);
+}
+
+test('the tab counts the server’s alerts and drafts from an earlier day', async () => {
+  await saveOldDraft();
 
   await launchWithAlerts([marginAlert]);
 
@@ -84,6 +88,19 @@ test('a dismissal that cannot be saved says so and keeps the alert', async () =>
 
   expect(await screen.findByText(/Couldn’t save that/)).toBeOnTheScreen();
   expect(await findMarginRow()).toBeOnTheScreen();
+});
+
+test('a draft’s alert stays dismissed after a restart', async () => {
+  await saveOldDraft();
+  await launchWithAlerts([]);
+  await pressButton('Dismiss all in Needs action');
+  await screen.findByText('Nothing needs attention');
+
+  await relaunchWithAlerts([marginAlert]);
+  // This write runs after the launch's removal of ended dismissals.
+  await performDismissAction();
+
+  expect(await screen.findByText('Restore 2 dismissed alerts')).toBeOnTheScreen();
 });
 
 describe('after the only alert is dismissed', () => {
