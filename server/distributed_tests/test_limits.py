@@ -23,7 +23,7 @@ pytestmark = pytest.mark.skipif(sys.platform != "linux", reason="needs prlimit a
 
 
 @pytest.fixture(autouse=True)
-def cap_worker_memory(deployment, api):
+def limit_worker_memory(deployment, api):
     """Applies after `api` has signed in, since a password hash alone takes 64 MiB."""
     log_text = deployment.instances[0].log_path.read_text()
     worker_pid = int(re.findall(r"Booting worker with pid: (\d+)", log_text)[-1])

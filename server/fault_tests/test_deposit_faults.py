@@ -24,7 +24,7 @@ def list_deposits(back_office, cursor=""):
     return page["items"] + later_deposits
 
 
-def count_statuses(responses):
+def count_status_codes(responses):
     return Counter(response.status_code if response else "no response" for response in responses)
 
 
@@ -55,8 +55,8 @@ def outcome(deployment, mysql, back_office):
     image_count = len(run.list_image_paths())
 
     print("Batches by fault:", dict(run.fault_counts))
-    print("First attempts by status:", dict(count_statuses(responses.values())))
-    print("Retries by status:", dict(count_statuses(retries)))
+    print("First attempts by status:", dict(count_status_codes(responses.values())))
+    print("Retries by status:", dict(count_status_codes(retries)))
     print("Orphan images:", image_count - 2 * len(CHECK_NUMBERS))
     return SimpleNamespace(
         advisor=advisor,
@@ -74,11 +74,11 @@ def test_acknowledged_deposits_keep_their_references(outcome):
 
 
 def test_interrupted_submission_gets_a_503_or_no_response(outcome):
-    assert set(count_statuses(outcome.responses)) == {201, 503, "no response"}
+    assert set(count_status_codes(outcome.responses)) == {201, 503, "no response"}
 
 
 def test_unacknowledged_deposits_succeed_on_the_first_retry(outcome):
-    assert set(count_statuses(outcome.retries)) == {200, 201}
+    assert set(count_status_codes(outcome.retries)) == {200, 201}
 
 
 def test_each_check_is_deposited_once(outcome):

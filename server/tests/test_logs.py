@@ -64,11 +64,17 @@ def test_response_repeats_the_logged_request_id(api, read_logs):
     assert line["request_id"] == response.headers["X-Request-ID"]
 
 
-def test_request_is_logged_by_its_route_pattern(api, advisor, read_logs):
+def test_request_is_logged_by_its_route_pattern(api, read_logs):
     api.get("/clients/404")
 
     [line] = read_logs()
     assert (line["route"], line["status"]) == ("/clients/<int:client_id>", 404)
+
+
+def test_request_is_logged_with_its_advisor(api, advisor, read_logs):
+    api.get("/clients")
+
+    [line] = read_logs()
     assert line["advisor_id"] == advisor.id
 
 

@@ -4,6 +4,7 @@ import unicodedata
 from collections.abc import Sequence
 from dataclasses import replace
 from decimal import Decimal
+from itertools import product
 from random import Random
 
 from dev.server.seed.definitions import (
@@ -46,14 +47,14 @@ class RandomClientFactory:
     def __init__(self, existing_clients: Sequence[SeedClient]) -> None:
         self._random = Random("clients")
         used_last4s = {account.last4 for client in existing_clients for account in client.accounts}
-        used_lines = {client.phone[-4:] for client in existing_clients if client.phone}
+        used_line_numbers = {client.phone[-4:] for client in existing_clients if client.phone}
         self._surnames = list(SURNAMES)
         self._last4s = sorted({str(number) for number in range(1000, 10_000)} - used_last4s)
-        lines = sorted({f"01{number:02}" for number in range(100)} - used_lines)
-        self._city_lines = [(city, line) for city in CITIES for line in lines]
+        line_numbers = sorted({f"01{number:02}" for number in range(100)} - used_line_numbers)
+        self._city_and_line_number_pairs = list(product(CITIES, line_numbers))
         self._random.shuffle(self._surnames)
         self._random.shuffle(self._last4s)
-        self._random.shuffle(self._city_lines)
+        self._random.shuffle(self._city_and_line_number_pairs)
 
     def create_clients(self, client_count: int) -> list[SeedClient]:
         return [self._create_client() for _ in range(client_count)]
@@ -61,14 +62,14 @@ class RandomClientFactory:
     def _create_client(self) -> SeedClient:
         random = self._random
         given_name, surname = random.choice(GIVEN_NAMES), self._surnames.pop()
-        (city, state, zip_code, area_code), line = self._city_lines.pop()
+        (city, state, zip_code, area_code), line_number = self._city_and_line_number_pairs.pop()
         mailbox = unicodedata.normalize("NFD", f"{given_name}.{surname}".lower().replace("'", ""))
         street_address = f"{random.randrange(12, 4800)} {random.choice(STREETS)}"
         (account_count,) = random.choices((1, 2, 3, 4, 5), weights=(14, 29, 35, 17, 5))
         registrations = random.sample(list(Registration), account_count)
         return SeedClient(
             f"{given_name} {surname}",
-            f"({area_code}) 555-{line}",
+            f"({area_code}) 555-{line_number}",
             f"{mailbox.encode('ascii', 'ignore').decode()}@example.com",
             SeedAddress(street_address, city, state, zip_code),
             [self._create_account(member) for member in Registration if member in registrations],

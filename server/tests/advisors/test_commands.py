@@ -43,10 +43,16 @@ def list_audit_actions():
 class TestCreate:
     OPTIONS = ("--rep-code", "A417", "--name", "Zoë Stone", "--email", "zoe@example.com")
 
-    def test_advisor_with_a_phone_signs_in_by_sms(self, run_command, device, mail_server):
-        run_command("create", *self.OPTIONS, "--phone", "(415) 555-0123", "--password-stdin")
+    def test_advisor_with_a_phone_signs_in_by_sms(self, run_command, device):
+        run_command("create", *self.OPTIONS, "--phone", "4155550123", "--password-stdin")
 
         assert device.sign_in(NEW_PASSWORD).json["advisor"]["displayName"] == "Zoë Stone"
+
+    def test_phone_is_normalized_for_the_sms_gateway(self, run_command, device, mail_server):
+        run_command("create", *self.OPTIONS, "--phone", "(415) 555-0123")
+
+        device.submit_password(NEW_PASSWORD)
+
         assert mail_server.messages[0].recipients == ["4155550123@sms.example.com"]
 
     def test_advisor_without_a_phone_signs_in_with_the_printed_uri(self, run_command, device):
@@ -141,7 +147,7 @@ class TestManage:
 
         assert get_error(device.submit_code()) == (401, "challenge_expired")
 
-    def test_revoke_sessions_turns_off_biometric_unlock(self, run_command, device):
+    def test_revoke_sessions_disables_biometric_unlock(self, run_command, device):
         device.sign_in()
         device.enable_biometrics()
 
@@ -154,14 +160,20 @@ class TestManage:
 
         assert get_error(device.submit_password()) == (401, "invalid_credentials")
 
-    def test_enable_allows_new_sessions_only(self, run_command, device):
+    def test_enable_allows_sign_in(self, run_command, device):
+        run_command("disable")
+
+        run_command("enable")
+
+        assert device.sign_in().status_code == 200
+
+    def test_enable_does_not_restore_earlier_sessions(self, run_command, device):
         device.sign_in()
         run_command("disable")
 
         run_command("enable")
 
         assert device.get_profile().status_code == 401
-        assert device.sign_in().status_code == 200
 
     @pytest.mark.parametrize(
         ("command", "password"), [("unlock", PASSWORD), ("reset-password", NEW_PASSWORD)]

@@ -10,7 +10,7 @@ def sign_in(device):
     device.sign_in()
 
 
-def test_secret_opens_a_locked_session(device, clock):
+def test_secret_unlocks_a_locked_session(device, clock):
     unlock_secret = device.enable_biometrics()
     clock.shift(timedelta(hours=1))
 
@@ -19,7 +19,7 @@ def test_secret_opens_a_locked_session(device, clock):
     assert device.get_profile().status_code == 200
 
 
-def test_secret_opens_a_later_session_of_the_same_device(device):
+def test_secret_unlocks_a_later_session_of_the_same_device(device):
     unlock_secret = device.enable_biometrics()
     device.post("/auth/logout")
     device.sign_in()
@@ -27,7 +27,7 @@ def test_secret_opens_a_later_session_of_the_same_device(device):
     assert device.unlock_session(unlock_secret).status_code == 200
 
 
-def test_secret_does_not_open_a_session_of_another_device(device, other_device):
+def test_secret_does_not_unlock_a_session_of_another_device(device, other_device):
     other_device.sign_in()
 
     response = other_device.unlock_session(device.enable_biometrics())
@@ -35,7 +35,7 @@ def test_secret_does_not_open_a_session_of_another_device(device, other_device):
     assert get_error(response) == (401, "invalid_unlock_secret")
 
 
-def test_secret_does_not_open_a_session_of_another_advisor_on_the_same_device(device):
+def test_secret_does_not_unlock_a_session_of_another_advisor_on_the_same_device(device):
     unlock_secret = device.enable_biometrics()
     device.sign_in(user_id=create_sms_advisor("second").user_id)
 

@@ -75,13 +75,18 @@ def test_correct_code_is_refused_while_locked(device):
     assert get_error(device.submit_code()) == (423, "account_locked")
 
 
-def test_no_code_is_sent_while_locked(device, clock):
-    device.sign_in()
+def test_resend_is_refused_while_locked(device, clock):
     device.submit_password()
     device.submit_wrong_passwords(5)
     clock.shift(30)
 
     assert device.resend_code().status_code == 423
+
+
+def test_step_up_is_refused_while_locked(device):
+    device.sign_in()
+    device.submit_wrong_passwords(5)
+
     assert device.post("/auth/step-up").status_code == 423
 
 

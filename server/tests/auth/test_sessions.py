@@ -35,12 +35,12 @@ class TestInactivity:
 
         assert device.post("/auth/heartbeat").status_code == 204
 
-    def test_heartbeat_does_not_open_a_locked_session(self, device, clock):
+    def test_heartbeat_does_not_unlock_a_locked_session(self, device, clock):
         clock.shift(timedelta(minutes=10, seconds=45))
 
         assert get_error(device.post("/auth/heartbeat")) == (403, "session_locked")
 
-    def test_refresh_does_not_open_a_locked_session(self, device, clock):
+    def test_refresh_does_not_unlock_a_locked_session(self, device, clock):
         clock.shift(timedelta(minutes=11))
 
         assert get_error(device.refresh_tokens()) == (403, "session_locked")
@@ -57,7 +57,7 @@ class TestInactivity:
 
         assert device.get_profile().status_code == 200
 
-    def test_longer_timeout_does_not_open_a_locked_session(self, device, other_device, clock):
+    def test_longer_timeout_does_not_unlock_a_locked_session(self, device, other_device, clock):
         clock.shift(timedelta(minutes=11))
         other_device.sign_in()
 
@@ -114,7 +114,7 @@ class TestSignOut:
 
 
 class TestRotation:
-    def test_lost_refresh_response_signs_no_one_out(self, device):
+    def test_lost_refresh_response_does_not_end_the_session(self, device):
         previous_token = device.refresh_token
         device.refresh_tokens()
 

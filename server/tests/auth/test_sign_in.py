@@ -131,19 +131,24 @@ class TestAuthenticatorCode:
     def advisor(self, app):
         return create_authenticator_advisor()
 
-    def test_challenge_sends_no_sms(self, device, mail_server):
+    def test_challenge_names_the_authenticator_method(self, device):
         challenge = device.submit_password().json
 
         assert (challenge["method"], challenge["phoneLast4"]) == ("authenticator", None)
+
+    def test_challenge_sends_no_sms(self, device, mail_server):
+        device.submit_password()
+
         assert mail_server.messages == []
 
     @pytest.mark.parametrize(
-        ("step_offset", "expected_status"), [(-2, 401), (-1, 200), (0, 200), (1, 200), (2, 401)]
+        ("step_offset", "expected_status_code"),
+        [(-2, 401), (-1, 200), (0, 200), (1, 200), (2, 401)],
     )
-    def test_one_step_of_clock_drift_is_allowed(self, device, step_offset, expected_status):
+    def test_one_step_of_clock_drift_is_allowed(self, device, step_offset, expected_status_code):
         device.submit_password()
 
-        assert device.submit_code(get_totp_code(step_offset)).status_code == expected_status
+        assert device.submit_code(get_totp_code(step_offset)).status_code == expected_status_code
 
     def test_used_code_fails(self, device):
         device.submit_password()

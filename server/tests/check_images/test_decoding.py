@@ -18,15 +18,15 @@ def create_exif(tag, value):
     return exif
 
 
-def create_jpeg_with_declared_size(length):
-    """Return a tiny JPEG whose header claims `length` x `length` pixels."""
+def create_jpeg_with_declared_size(side_length):
+    """Return a tiny JPEG whose header claims `side_length` x `side_length` pixels."""
     data = encode_image(Image.new("RGB", (8, 8)), "JPEG")
     size_offset = data.index(b"\xff\xc0") + 5
-    return data[:size_offset] + length.to_bytes(2) * 2 + data[size_offset + 4 :]
+    return data[:size_offset] + side_length.to_bytes(2) * 2 + data[size_offset + 4 :]
 
 
 @pytest.mark.parametrize("data", [b"", b"%PDF-1.7 not an image"])
-def test_other_files_are_refused(data):
+def test_non_image_file_is_refused(data):
     assert get_rejection(data).reason == "not_an_image"
 
 
@@ -46,9 +46,9 @@ def test_too_many_bytes_are_refused():
 
 
 @pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
-@pytest.mark.parametrize("length", [5_001, 10_000, 60_000])
-def test_too_many_pixels_are_refused_from_the_header(length):
-    assert get_rejection(create_jpeg_with_declared_size(length)).reason == "too_large"
+@pytest.mark.parametrize("side_length", [5_001, 10_000, 60_000])
+def test_too_many_pixels_are_refused_from_the_header(side_length):
+    assert get_rejection(create_jpeg_with_declared_size(side_length)).reason == "too_large"
 
 
 def test_rejection_names_the_side():

@@ -33,10 +33,10 @@ def test_fields_are_parsed(text):
         pytest.param("U01?1U T123456780T 55501267U 300   ", id="unreadable business number"),
         pytest.param("U0101U T123456780T 3001U 55501267U  ", id="two account fields"),
         pytest.param("T123456780T 55501267U           ", id="no check number"),
-        pytest.param("T123456780T 55501267U 010", id="line cut off"),
+        pytest.param("T123456780T 55501267U 010", id="truncated line"),
     ],
 )
-def test_doubtful_line_is_not_parsed(text):
+def test_invalid_or_ambiguous_line_is_not_parsed(text):
     assert parse_micr_text(text) is None
 
 

@@ -19,7 +19,7 @@ def test_tilted_check_on_a_desk_is_read():
     assert analyze_upload(photo, corners=corners).micr.check_number == "1042"
 
 
-def test_stored_image_leaves_out_the_desk():
+def test_stored_image_excludes_the_background():
     photo = ImageOps.expand(open_front(), 100, "brown")
 
     result = analyze_upload(photo, corners=((100, 100), (1540, 100), (1540, 760), (100, 760)))

@@ -18,15 +18,15 @@ def test_good_back_has_no_warnings():
     assert analyze_upload(open_back(), "back").warnings == ()
 
 
-def test_dim_photo_is_accepted():
+def test_slightly_underexposed_photo_is_accepted():
     assert analyze_upload(open_front().point(lambda level: level * 0.35)).warnings == ()
 
 
-def test_dark_photo_is_refused():
+def test_underexposed_photo_is_refused():
     assert get_rejection(open_front().point(lambda level: level * 0.12)).reason == "underexposed"
 
 
-def test_washed_out_photo_is_refused():
+def test_overexposed_photo_is_refused():
     assert get_rejection(open_front().point(lambda level: level + 190)).reason == "overexposed"
 
 

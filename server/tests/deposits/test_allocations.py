@@ -40,10 +40,13 @@ def post_ira_allocation(api, client, **fields):
 
 
 @given(allocated_cents_lists)
-def test_any_exact_split_is_valid_and_keeps_its_cents(allocated_cents):
-    metadata = build_metadata(sum(allocated_cents), allocated_cents)
+def test_any_exact_split_is_valid(allocated_cents):
+    validate_amounts(build_metadata(sum(allocated_cents), allocated_cents), DEPOSIT_LIMIT)
 
-    validate_amounts(metadata, DEPOSIT_LIMIT)
+
+@given(allocated_cents_lists)
+def test_any_amount_is_parsed_to_the_exact_cent(allocated_cents):
+    metadata = build_metadata(sum(allocated_cents), allocated_cents)
 
     assert [allocation.amount * 100 for allocation in metadata.allocations] == allocated_cents
 

@@ -22,7 +22,7 @@ def test_replay_succeeds_after_the_account_is_restricted(api, account):
     assert post_deposit(api, account, key="draft-1").status_code == 200
 
 
-def test_replay_does_not_revive_a_cancelled_deposit(api, account):
+def test_replay_does_not_resubmit_a_cancelled_deposit(api, account):
     set_status(post_deposit(api, account, key="draft-1").json["id"], "Cancelled")
 
     assert post_deposit(api, account, key="draft-1").json["status"] == "Cancelled"

@@ -3,6 +3,7 @@ from io import BytesIO
 
 from PIL import Image, ImageOps
 
+from benchmarks.check_images.rendering import encode_jpeg
 from tests.support.check_images import create_back_image, create_front_image
 from tests.support.deposits import list_stored_files, post_deposit
 
@@ -10,12 +11,6 @@ from tests.support.deposits import list_stored_files, post_deposit
 def post_analysis(api, image, side="front"):
     data = {"image": (BytesIO(image), "check.jpg"), "metadata": json.dumps({"side": side})}
     return api.post("/deposits/image-analysis", data=data)
-
-
-def encode_jpeg(image):
-    output = BytesIO()
-    image.save(output, "JPEG")
-    return output.getvalue()
 
 
 def get_rejection(response):

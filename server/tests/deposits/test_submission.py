@@ -98,7 +98,9 @@ def test_invalid_metadata_field_is_named(api, account, field, value):
     assert response.json["message"].startswith(f"metadata.{field}:")
 
 
-@pytest.mark.parametrize("metadata", ["{", "[" * 5000, "9" * 5000], ids=["cut", "deep", "long"])
+@pytest.mark.parametrize(
+    "metadata", ["{", "[" * 5000, "9" * 5000], ids=["truncated", "deep nesting", "huge integer"]
+)
 def test_malformed_metadata_is_refused(api, metadata):
     response = api.post("/deposits", data={"metadata": metadata})
 

@@ -25,8 +25,8 @@ def test_200_advisors_polling_50_symbols_cause_50_calls_per_15_seconds(app, quot
     clients = [create_signed_in_client(app, create_advisor()) for _ in range(200)]
     call_counts = []
 
-    for elapsed_seconds in (0, 14, 1):
-        clock.shift(elapsed_seconds)
+    for shift_seconds in (0, 14, 1):
+        clock.shift(shift_seconds)
         with ThreadPoolExecutor(20) as executor:
             results = executor.map(lambda client: get_quotes(client, ",".join(symbols)), clients)
         assert {len(quotes) for quotes in results} == {50}
@@ -114,6 +114,15 @@ def test_failing_symbols_do_not_fail_the_others(api, quote_feed):
     body = api.get("/market/quotes?symbols=SLOW,FAIL,ACME").json
 
     assert [(item["symbol"], item["isStale"]) for item in body["items"]] == [("ACME", False)]
+
+
+@pytest.mark.usefixtures("short_fetch_timeout")
+def test_failing_symbols_are_listed_as_unavailable(api, quote_feed):
+    quote_feed.set_response("/SLOW", delay_seconds=30)
+    quote_feed.set_response("/FAIL", status=500)
+
+    body = api.get("/market/quotes?symbols=SLOW,FAIL,UNKNOWN").json
+
     assert body["unavailableSymbols"] == ["SLOW", "FAIL"]
 
 

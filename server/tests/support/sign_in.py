@@ -66,8 +66,8 @@ class AuthClient:
     def submit_password(self, password=PASSWORD, user_id=USER_ID):
         return self.post("/auth/login", {"userId": user_id, "password": password})
 
-    def submit_wrong_passwords(self, count, user_id=USER_ID):
-        return [self.submit_password("wrong", user_id) for _ in range(count)]
+    def submit_wrong_passwords(self, attempt_count, user_id=USER_ID):
+        return [self.submit_password("wrong", user_id) for _ in range(attempt_count)]
 
     def submit_code(self, code=None, path="/auth/verify"):
         body = {"challengeId": self.challenge_id, "deviceId": self.device_id}
