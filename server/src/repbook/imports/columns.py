@@ -2,10 +2,12 @@
 
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 
 from repbook.imports.amounts import parse_money, parse_quantity
 from repbook.imports.text import normalize_label
 
+CACHE_SIZE = 16_384
 NULL_MARKERS = frozenset(
     {"", "-", "--", "---", "\N{EN DASH}", "\N{EM DASH}", "N/A", "n/a", "NULL", "null"}
 )
@@ -26,7 +28,11 @@ class Column:
     def is_numeric(self) -> bool:
         return self.parse_text in (parse_money, parse_quantity)
 
-    def parse_cell(self, text: str) -> object:
+    def create_parser(self) -> Callable[[str], object]:
+        """Return a cell parser for one file. It is cached, except for amounts, which vary most."""
+        return self._parse_cell if self.is_numeric else lru_cache(CACHE_SIZE)(self._parse_cell)
+
+    def _parse_cell(self, text: str) -> object:
         if text in NULL_MARKERS:
             if self.is_required and not self.is_nullable:
                 raise ValueError("is empty, but a value is required")

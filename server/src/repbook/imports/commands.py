@@ -12,7 +12,7 @@ from repbook.imports.report import ImportRefusedError, ImportReport
 from repbook.imports.run import ROW_BATCH_SIZE, ImportOptions
 from repbook.imports.service import import_directory, import_files
 
-PROGRESS_INTERVAL_ROW_COUNT = 50 * ROW_BATCH_SIZE
+PROGRESS_INTERVAL_ROW_COUNT = 25 * ROW_BATCH_SIZE
 
 import_group = CommandGroup(
     "import", "Load back-office files. An import is all or nothing, and safe to run again."

@@ -1,6 +1,6 @@
 """The options and state that the files of one import share."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
 from dataclasses import dataclass, field
 from datetime import timedelta
 from decimal import Decimal
@@ -17,7 +17,8 @@ from repbook.imports.staging import StagingTable, split_batches
 from repbook.imports.table_reader import CellError, Record, SkipRow, TableReader
 from repbook.records import fetch_tuples
 
-ROW_BATCH_SIZE = 1_000
+# A row has at most 4 KB, so a batch fits in MariaDB's default `max_allowed_packet` of 16 MB.
+ROW_BATCH_SIZE = 2_000
 LOST_ZEROS_MESSAGE = "has lost its leading zeros; export the column as text"
 
 
@@ -129,9 +130,15 @@ class ImportRun:
     def stage_file(
         self, reader: TableReader, convert_record: Callable[[Record], Record], table: StagingTable
     ) -> None:
+        """`convert_record` must not query the database, which is inserting the previous batch."""
+        table.add_batches(self._read_batches(reader, convert_record))
+
+    def _read_batches(
+        self, reader: TableReader, convert_record: Callable[[Record], Record]
+    ) -> Iterator[list[Record]]:
         row_count = 0
         for batch in split_batches(reader.read_records(convert_record), ROW_BATCH_SIZE):
-            table.add_records(batch)
+            yield batch
             row_count += len(batch)
             if self.options.on_progress:
                 self.options.on_progress(reader.report.path, row_count)

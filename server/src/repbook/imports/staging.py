@@ -2,12 +2,12 @@
 
 from collections.abc import Iterable, Iterator, Sequence
 from itertools import groupby, islice
-from operator import itemgetter
 from typing import Any, TypeVar
 
 import sqlalchemy as sa
 
 from repbook.database import Base, create_key_type, db
+from repbook.imports.bulk_insert import insert_batches
 from repbook.imports.report import ErrorLog, FileReport, InputError
 from repbook.imports.table_reader import Record
 
@@ -62,14 +62,8 @@ class StagingTable:
         self._outer_join = self.staged.outerjoin(self.stored, self.has_same_key)
         self._is_new = self.stored.c[key_names[0]].is_(None)
 
-    def add_records(self, records: Sequence[Record]) -> None:
-        """Insert through the driver, which skips SQLAlchemy's per-value processing."""
-        names = self.staged.c.keys()
-        placeholders = ", ".join(["%s"] * len(names))
-        statement = f"INSERT INTO {self.staged.name} VALUES ({placeholders})"  # noqa: S608
-        if records:
-            rows = list(map(itemgetter(*names), records))
-            db.session.connection().exec_driver_sql(statement, rows)
+    def add_batches(self, batches: Iterable[Sequence[Record]]) -> None:
+        insert_batches(db.session.connection(), self.staged, batches)
 
     def remove_duplicates(self, key_label: str, report: FileReport, error_log: ErrorLog) -> None:
         """Keep the first row of each key. A repeat is a skip if identical, or else an error."""

@@ -39,7 +39,7 @@ def stage_summaries(run: ImportRun) -> list[Mismatch]:
             computed_total = _compute_total(source, cash_amounts)
             if balance and computed_total is not None and computed_total != balance.total:
                 mismatches.append(Mismatch(source.account_label, balance.total, computed_total))
-        table.add_records(summaries)
+        table.add_batches([summaries])
     run.changed_account_ids |= table.find_differing_ids(table.stored.c.id)
     run.deferred_updates.append(table)
     return mismatches

@@ -50,6 +50,10 @@ class TableReader:
         self._indexes_by_name = {
             column.name: index for column, index in self._header.indexes_by_column.items()
         }
+        self._cell_parsers = [
+            (column, index, column.create_parser())
+            for column, index in self._header.indexes_by_column.items()
+        ]
         self.absent_names = self._empty_record.keys() - self._indexes_by_name.keys()
 
     def read_records(self, convert_record: Callable[[Record], Record]) -> Iterator[Record]:
@@ -87,9 +91,9 @@ class TableReader:
         record: Record = {**self._empty_record, "line_number": line_number}
         is_valid = True
         may_have_decimal_commas = self._header.delimiter != ","
-        for column, index in self._header.indexes_by_column.items():
+        for column, index, parse_cell in self._cell_parsers:
             try:
-                record[column.name] = column.parse_cell(cells[index])
+                record[column.name] = parse_cell(cells[index])
                 if may_have_decimal_commas and "," in cells[index]:
                     _validate_thousands_comma(column, cells[index], cells)
             except ValueError as error:

@@ -42,7 +42,6 @@ def parse_identifier(text: str) -> str:
     return text
 
 
-@lru_cache(maxsize=8192)
 def parse_account_number(text: str) -> str:
     """Return the number in upper case, without hyphens or spaces."""
     number = parse_identifier(text).upper().replace("-", "").replace(" ", "")
@@ -51,7 +50,6 @@ def parse_account_number(text: str) -> str:
     return number
 
 
-@lru_cache(maxsize=32768)
 def parse_symbol(text: str) -> str:
     """Drop the hyphen that marks an option, and write a share class as quotes do: BRK.B."""
     symbol = parse_identifier(text).upper().lstrip("- ")

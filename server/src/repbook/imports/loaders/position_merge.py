@@ -6,7 +6,7 @@ compared as a whole instead, in any order.
 
 from collections import Counter, defaultdict
 from collections.abc import Iterable
-from typing import NamedTuple
+from dataclasses import dataclass
 
 from sqlalchemy import Table, column, delete, func, insert, select
 
@@ -18,59 +18,52 @@ NUMBER_NAMES = ("quantity", "price", "market_value", "day_change", "cost_basis")
 VALUE_NAMES = ("description", *NUMBER_NAMES)
 
 
-class ControlTotals(NamedTuple):
-    """Sums over an account's rows, which reveal added rows and changes among identical lots."""
+@dataclass
+class StoredCounts:
+    """An account's stored rows: all, those whose symbol is staged, and those staged unchanged."""
 
     row_count: int = 0
-    column_sums: tuple[object, ...] = ()
+    symbol_match_count: int = 0
+    exact_match_count: int = 0
 
 
 def replace_positions(
-    table: StagingTable, account_ids: Iterable[int], report: FileReport
+    table: StagingTable, account_ids: Iterable[int], staged_counts: Counter[int], report: FileReport
 ) -> set[int]:
-    """Return the IDs of the accounts whose positions changed."""
+    """Return the IDs of the accounts whose positions changed.
+
+    `staged_counts` holds the number of rows in `table` by account ID.
+    """
     changed_account_ids: set[int] = set()
     for batch in split_batches(sorted(account_ids)):
-        if changed_ids := _compare_accounts(table, batch, report):
+        matching_ids = _compare_accounts(table, batch, staged_counts, report)
+        changed_ids = sorted(set(batch) - _confirm_matches(table, matching_ids))
+        if changed_ids:
             _copy_staged_rows(table, changed_ids)
             changed_account_ids.update(changed_ids)
     return changed_account_ids
 
 
-def _compare_accounts(table: StagingTable, account_ids: list[int], report: FileReport) -> list[int]:
-    """Add the accounts' rows to the counts in `report`, and return the IDs of those that differ."""
-    staged_totals = _compute_control_totals(table.staged, account_ids)
-    stored_totals = _compute_control_totals(table.stored, account_ids)
-    symbol_match_counts, exact_match_counts = _count_matches(table, account_ids)
-    changed_ids = []
+def _compare_accounts(
+    table: StagingTable, account_ids: list[int], staged_counts: Counter[int], report: FileReport
+) -> list[int]:
+    """Add the accounts' rows to `report`, and return the accounts in which every row matches."""
+    stored_counts = _count_stored_rows(table, account_ids)
+    matching_ids = []
     for account_id in account_ids:
-        staged, stored = staged_totals[account_id], stored_totals[account_id]
-        kept_count = min(symbol_match_counts[account_id], staged.row_count)
-        unchanged_count = min(exact_match_counts[account_id], kept_count)
-        report.added_count += staged.row_count - kept_count
+        staged_count, stored = staged_counts[account_id], stored_counts[account_id]
+        kept_count = min(stored.symbol_match_count, staged_count)
+        unchanged_count = min(stored.exact_match_count, kept_count)
+        report.added_count += staged_count - kept_count
         report.removed_count += stored.row_count - kept_count
         report.changed_count += kept_count - unchanged_count
         report.unchanged_count += unchanged_count
-        if unchanged_count < stored.row_count or staged != stored:
-            changed_ids.append(account_id)
-    return changed_ids
+        if unchanged_count == stored.row_count == staged_count:
+            matching_ids.append(account_id)
+    return matching_ids
 
 
-def _compute_control_totals(table: Table, account_ids: list[int]) -> dict[int, ControlTotals]:
-    text_checksum = func.crc32(func.concat(table.c.symbol, " ", table.c.description))
-    summed_values = (text_checksum, *(table.c[name] for name in NUMBER_NAMES))
-    rows = db.session.execute(
-        select(table.c.account_id, func.count(), *map(func.sum, summed_values))
-        .where(table.c.account_id.in_(account_ids))
-        .group_by(table.c.account_id)
-    )
-    return defaultdict(ControlTotals, {row[0]: ControlTotals(row[1], row[2:]) for row in rows})
-
-
-def _count_matches(
-    table: StagingTable, account_ids: list[int]
-) -> tuple[Counter[int], Counter[int]]:
-    """Count, by account ID, the stored rows whose symbol is staged and those staged unchanged."""
+def _count_stored_rows(table: StagingTable, account_ids: list[int]) -> dict[int, StoredCounts]:
     # Null if the symbol is not staged.
     is_equal = (
         select(func.max(table.has_same_values))
@@ -84,14 +77,37 @@ def _count_matches(
         # By name, because MySQL allows one reference to a temporary table per statement.
         .group_by(table.stored.c.account_id, column("is_equal"))
     )
-    symbol_match_counts: Counter[int] = Counter()
-    exact_match_counts: Counter[int] = Counter()
+    counts_by_id: dict[int, StoredCounts] = defaultdict(StoredCounts)
     for row in rows:
+        counts = counts_by_id[row.account_id]
+        counts.row_count += row.row_count
         if row.is_equal is not None:
-            symbol_match_counts[row.account_id] += row.row_count
+            counts.symbol_match_count += row.row_count
         if row.is_equal:
-            exact_match_counts[row.account_id] += row.row_count
-    return symbol_match_counts, exact_match_counts
+            counts.exact_match_count += row.row_count
+    return counts_by_id
+
+
+def _confirm_matches(table: StagingTable, account_ids: list[int]) -> set[int]:
+    """Return the accounts whose column sums agree too: identical lots can match one staged row."""
+    staged_sums = _sum_columns(table.staged, account_ids)
+    stored_sums = _sum_columns(table.stored, account_ids)
+    return {
+        account_id
+        for account_id in account_ids
+        if staged_sums.get(account_id) == stored_sums.get(account_id)
+    }
+
+
+def _sum_columns(table: Table, account_ids: list[int]) -> dict[int, tuple[object, ...]]:
+    text_checksum = func.crc32(func.concat(table.c.symbol, " ", table.c.description))
+    summed_values = (text_checksum, *(table.c[name] for name in NUMBER_NAMES))
+    rows = db.session.execute(
+        select(table.c.account_id, *map(func.sum, summed_values))
+        .where(table.c.account_id.in_(account_ids))
+        .group_by(table.c.account_id)
+    )
+    return {row[0]: row[1:] for row in rows}
 
 
 def _copy_staged_rows(table: StagingTable, account_ids: list[int]) -> None:

@@ -44,7 +44,7 @@ def load_positions(run: ImportRun, reader: TableReader) -> None:
     for account_id in run.get_implied_account_ids():
         inputs.cash_amounts.setdefault(account_id, CashAmounts())
 
-    changed_account_ids = replace_positions(table, inputs.cash_amounts.keys(), reader.report)
+    changed_account_ids = replace_positions(table, inputs.cash_amounts, row_counts, reader.report)
     run.changed_account_ids |= changed_account_ids
     inputs.changed_account_ids |= changed_account_ids
     inputs.account_ids.update(inputs.cash_amounts)
