@@ -11,6 +11,7 @@ from repbook.accounts.models import Account
 from repbook.accounts.ranges import HistoryRange
 from repbook.accounts.service import load_balances, load_positions
 from repbook.audit.service import commit_audit_event
+from repbook.clients.models import Client
 from repbook.pagination import Page, PageQuery, decode_cursor, fetch_page
 from repbook.scope import scope_accounts
 from repbook.snapshots.recent_activity import (
@@ -21,16 +22,25 @@ from repbook.snapshots.recent_activity import (
 from repbook.snapshots.schemas import AccountSnapshot, AccountSnapshotPage
 
 RECENT_PERIOD = timedelta(days=90)
-ACCOUNT_SORT_KEY = TypeAdapter(tuple[int])
+ACCOUNT_SORT_KEY = TypeAdapter(tuple[int, int])
 
 
 def list_account_versions(advisor_id: int, query: PageQuery) -> Page:
-    """Return the `id` and `data_version` of one page of the advisor's accounts."""
-    statement = scope_accounts(select(Account.id, Account.data_version), advisor_id)
+    """Return the IDs and `data_version` of one page of the advisor's accounts, by client."""
+    statement = scope_accounts(
+        select(Account.client_id, Account.id, Account.data_version), advisor_id
+    )
     if query.cursor:
-        [last_id] = decode_cursor(query.cursor, ACCOUNT_SORT_KEY)
-        statement = statement.where(Account.id > last_id)
-    return fetch_page(statement.order_by(Account.id), query.limit, ["id"])
+        client_id, account_id = decode_cursor(query.cursor, ACCOUNT_SORT_KEY)
+        statement = statement.where(
+            Client.id >= client_id, (Client.id > client_id) | (Account.id > account_id)
+        )
+    # An index gives the page's clients in order, so only their accounts are sorted, not the book.
+    page_clients = statement.order_by(Client.id).limit(query.limit + 1).subquery()
+    statement = statement.where(Client.id.in_(select(page_clients.c.client_id)))
+    return fetch_page(
+        statement.order_by(Account.client_id, Account.id), query.limit, ["client_id", "id"]
+    )
 
 
 def list_snapshots(advisor_id: int, account_versions: Page, today: date) -> AccountSnapshotPage:

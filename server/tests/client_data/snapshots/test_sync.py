@@ -35,6 +35,18 @@ def test_600_accounts_sync_in_12_requests(api, advisor):
     assert len(pages) == 12
 
 
+@pytest.mark.parametrize("limit", [1, 2, 3, 7])
+def test_pages_hold_each_open_account_once(api, advisor, limit):
+    clients = [create_client(advisor) for _ in range(6)]
+    create_account(clients[1], closed_on=date(2026, 1, 5))
+    accounts = [create_account(clients[index]) for index in (5, 0, 4, 0, 5, 0, 4)]
+
+    pages = fetch_pages(api, PAGE_PATH, limit=limit)
+
+    synced_ids = [int(item["accountId"]) for page in pages for item in page.json["items"]]
+    assert sorted(synced_ids) == [account.id for account in accounts]
+
+
 def test_second_sync_transfers_under_1_percent_of_the_bytes(api, advisor):
     account_ids = insert_accounts(create_client(advisor), 600)
     close = {"date": date(2026, 3, 13), "total": 100}
