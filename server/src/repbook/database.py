@@ -5,6 +5,7 @@ from datetime import UTC, datetime
 from decimal import Decimal
 from typing import Annotated
 
+import orjson
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import BINARY, BigInteger, Dialect, Enum, MetaData, Numeric, String, TypeDecorator
 from sqlalchemy.dialects.mysql import DATETIME
@@ -75,5 +76,6 @@ db = SQLAlchemy(
         "pool_timeout": 10,
         # Keeps client data out of exception messages, and so out of logs.
         "hide_parameters": True,
+        "json_deserializer": orjson.loads,
     },
 )

@@ -96,13 +96,14 @@ def _load_closes(
 
 
 def _build_series(account_id: str, totals_by_date: Mapping[str, str]) -> CloseSeries:
-    closes = sorted(totals_by_date.items())
+    iso_dates = sorted(totals_by_date)
+    totals = [totals_by_date[iso_date] for iso_date in iso_dates]
     return CloseSeries(
-        dates=[date.fromisoformat(iso_date) for iso_date, _ in closes],
-        values=[Decimal(total) for _, total in closes],
+        dates=list(map(date.fromisoformat, iso_dates)),
+        values=list(map(Decimal, totals)),
         points=[
             {"accountId": account_id, "date": iso_date, "value": total}
-            for iso_date, total in closes
+            for iso_date, total in zip(iso_dates, totals, strict=True)
         ],
     )
 

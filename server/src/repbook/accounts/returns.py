@@ -38,6 +38,7 @@ def compute_net_return_percent(
     is not positive, or with a flow of unknown value.
     """
     numerators, denominators = list(closes[1:]), list(closes[:-1])
+    flow_indexes = set()
     for trade_date, kind, amount in activities:
         period_index = bisect_left(dates, trade_date) - 1
         if kind not in FLOW_KINDS or not 0 <= period_index < len(numerators):
@@ -48,6 +49,12 @@ def compute_net_return_percent(
             denominators[period_index] += amount
         else:
             numerators[period_index] -= amount
+        flow_indexes.add(period_index)
     if not denominators or min(denominators) <= 0:
         return None
-    return convert_to_percent(GROWTH_CONTEXT.divide(prod(numerators), prod(denominators)) - 1)
+    # A close between two periods without a flow is in both products, and cancels out.
+    inner_indexes = {index + offset for index in flow_indexes for offset in (0, 1)}
+    inner_indexes -= {0, len(numerators)}
+    numerator = numerators[-1] * prod(numerators[index - 1] for index in inner_indexes)
+    denominator = denominators[0] * prod(denominators[index] for index in inner_indexes)
+    return convert_to_percent(GROWTH_CONTEXT.divide(numerator, denominator) - 1)

@@ -1,7 +1,10 @@
 from datetime import date
 from decimal import Decimal
+from fractions import Fraction
 
 import pytest
+from hypothesis import given
+from hypothesis import strategies as st
 
 from repbook.accounts.returns import SettledActivity, compute_net_return_percent
 from repbook.activity.models import ActivityKind
@@ -86,3 +89,24 @@ def test_exact_half_rounds_up_after_many_periods():
     intermediate_closes = {day: f"{100_000 + day * 137}.31" for day in range(2, 31)}
 
     assert compute_return({1: 100_000, **intermediate_closes, 31: 100_125}) == "0.13"
+
+
+@given(
+    first_close=st.integers(1, 1000),
+    periods=st.lists(
+        st.tuples(st.integers(1, 1000), st.just(0) | st.integers(-1000, 1000)),
+        min_size=1,
+        max_size=6,
+    ),
+)
+def test_return_is_the_product_of_every_period(first_close, periods):
+    closes_by_day, transfers, growth = {1: first_close}, [], Fraction(1)
+    for day, (close, flow) in enumerate(periods, start=2):
+        growth *= Fraction(close + max(-flow, 0), closes_by_day[day - 1] + max(flow, 0))
+        closes_by_day[day] = close
+        if flow:
+            transfers.append((day, "Transfer", flow))
+
+    percent = float(compute_return(closes_by_day, *transfers))
+
+    assert percent == pytest.approx(float(growth - 1) * 100, abs=0.0051, rel=1e-12)
