@@ -41,6 +41,7 @@ test('allocations add up without floating-point error', async () => {
 
 test.each([
   [['300', '199.99'], 'Allocations must total 500.00.'],
+  [['300', '200.01'], 'Allocations must total 500.00.'],
   [['500', '0'], 'Enter at least $0.01.'],
   [[], 'Choose at least one account.'],
   [['495', '1', '1', '1', '1', '1'], 'Choose at most 5 accounts.'],

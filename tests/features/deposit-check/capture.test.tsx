@@ -233,6 +233,19 @@ describe('location', () => {
     expect(device.geolocation.promptCount).toBe(0);
   });
 
+  test('that arrives after submission does not restore the draft', async () => {
+    let sendCoordinates;
+    device.geolocation.getCoordinates = () => new Promise((resolve) => (sendCoordinates = resolve));
+    await openCamera();
+    await captureBothSides();
+    await pressButton('Submit $500.00');
+    await screen.findByText('Deposit submitted');
+
+    await act(async () => sendCoordinates({ latitude: 37.5, longitude: -122.25 }));
+
+    expect(await readStoredDraft()).toBeUndefined();
+  });
+
   test('does not delay Review', async () => {
     device.geolocation.getCoordinates = () => new Promise(() => {});
     await openCamera();

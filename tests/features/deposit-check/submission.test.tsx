@@ -100,6 +100,14 @@ describe('submission', () => {
     });
   });
 
+  test('uploads the coordinates', async () => {
+    await submitDraft({ coordinates: { latitude: 37.5, longitude: -122.25 } });
+
+    await screen.findByText('Deposit submitted');
+    const [request] = api.getRequests('POST /deposits');
+    expect(parseMetadata(request)).toMatchObject({ capturedLat: 37.5, capturedLon: -122.25 });
+  });
+
   test('deletes the draft', async () => {
     await submitDraft();
 
@@ -127,8 +135,11 @@ describe('submission', () => {
     await openReview();
     const button = await screen.findByRole('button', { name: 'Submit $500.00', disabled: false });
 
-    await fireEvent.press(button);
-    await fireEvent.press(button);
+    // Within one `act`, nothing renders between the taps.
+    await act(async () => {
+      await fireEvent.press(button);
+      await fireEvent.press(button);
+    });
 
     await screen.findByText('Deposit submitted');
     expect(api.getRequests('POST /deposits')).toHaveLength(1);
