@@ -58,6 +58,12 @@ function MeasuredCropEditor({
   const corners = translateCorners(scaleCorners((draggedCrop ?? crop).corners, scale), origin);
   const checkPath = `M${corners.map(({ x, y }) => `${x} ${y}`).join('L')}Z`;
   const viewportPath = `M0 0H${viewport.width}V${viewport.height}H0Z`;
+  // The frame is no taller than the photo, so that it rounds the photo's corners.
+  const frameStyle = {
+    top: Math.max(0, origin.y),
+    bottom: Math.max(0, viewport.height - origin.y - crop.height * scale),
+    backgroundColor: colors.surface,
+  };
   // The image is laid out unrotated, with the same center as the rotated photo.
   const imageStyle = {
     left: origin.x + ((crop.width - photo.width) * scale) / 2,
@@ -73,12 +79,14 @@ function MeasuredCropEditor({
 
   return (
     <>
-      <View aria-hidden style={[StyleSheet.absoluteFill, styles.frame]}>
-        <Image source={{ uri: photo.uri }} style={[styles.image, imageStyle]} />
-        <Svg width={viewport.width} height={viewport.height} style={StyleSheet.absoluteFill}>
-          <Path d={viewportPath + checkPath} fill={colors.shadow} fillRule="evenodd" />
-          <Path d={checkPath} fill="none" stroke={colors.primary} strokeWidth={2} />
-        </Svg>
+      <View aria-hidden style={[styles.frame, frameStyle]}>
+        <View style={{ top: -frameStyle.top, height: viewport.height }}>
+          <Image source={{ uri: photo.uri }} style={[styles.image, imageStyle]} />
+          <Svg width={viewport.width} height={viewport.height} style={StyleSheet.absoluteFill}>
+            <Path d={viewportPath + checkPath} fill={colors.shadow} fillRule="evenodd" />
+            <Path d={checkPath} fill="none" stroke={colors.primary} strokeWidth={2} />
+          </Svg>
+        </View>
       </View>
       {corners.map((position, index) => (
         <CornerHandle
@@ -98,6 +106,6 @@ function MeasuredCropEditor({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, minHeight: 150, marginHorizontal: SIDE_MARGIN },
-  frame: { overflow: 'hidden', borderRadius: radii.card },
-  image: { position: 'absolute', borderRadius: radii.card },
+  frame: { position: 'absolute', left: 0, right: 0, overflow: 'hidden', borderRadius: radii.card },
+  image: { position: 'absolute' },
 });
