@@ -1,9 +1,7 @@
 """Parsers for amounts and quantities. Each raises `ValueError` where MySQL would round or clip."""
 
 import re
-from dataclasses import dataclass
 from decimal import Decimal
-from functools import cached_property
 
 MAX_MONEY = Decimal("9999999999999.99")
 
@@ -19,17 +17,15 @@ _EXPONENT = re.compile(r"\d[eE][-+]?\d+$")
 _THOUSANDS_POINT = re.compile(r"[1-9]\d{0,2}\.\d{3}")
 
 
-@dataclass(frozen=True)
 class DecimalType:
     """The capacity of a DECIMAL column."""
 
-    integer_digit_count: int
-    decimal_place_count: int
-
-    @cached_property
-    def _plain_number(self) -> re.Pattern[str]:
-        pattern = rf"-?\d{{1,{self.integer_digit_count}}}(?:\.\d{{1,{self.decimal_place_count}}})?"
-        return re.compile(pattern, re.ASCII)
+    def __init__(self, integer_digit_count: int, decimal_place_count: int) -> None:
+        self.integer_digit_count = integer_digit_count
+        self.decimal_place_count = decimal_place_count
+        self._plain_number = re.compile(
+            rf"-?[0-9]{{1,{integer_digit_count}}}+(?:\.[0-9]{{1,{decimal_place_count}}}+)?+"
+        )
 
     def parse_number(self, text: str) -> Decimal:
         """Read a number in US notation, such as `1234.5`, `-$1,234.50` or `(1,234.50)`."""

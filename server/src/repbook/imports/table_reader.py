@@ -4,6 +4,7 @@ import csv
 import re
 from collections.abc import Callable, Iterator, Sequence
 from contextlib import contextmanager
+from functools import partial
 from typing import Any, TextIO
 
 from repbook.imports.columns import Column
@@ -17,7 +18,7 @@ MAX_LINE_LENGTH = 65_536
 # Parsed values by column name, plus "line_number". An absent column's value is None.
 Record = dict[str, Any]
 
-_UNDECODABLE_CHARACTER = re.compile("[\0\udc80-\udcff]")
+_UNDECODABLE_CHARACTER = re.compile("[\udc80-\udcff]")
 _ONE_COMMA_NUMBER = re.compile(r"\D*\d{1,3},\d{3}\D*")
 _DECIMAL_POINT_NUMBER = re.compile(r"\W*[\d,]+\.(?:\d{1,2}|\d{4,})\W*")
 
@@ -122,9 +123,9 @@ def open_table(
 
 
 def _read_lines(file: TextIO) -> Iterator[str]:
-    lines = iter(lambda: file.readline(MAX_LINE_LENGTH + 1), "")
+    lines = iter(partial(file.readline, MAX_LINE_LENGTH + 1), "")
     for line_number, line in enumerate(lines, start=1):
-        if _UNDECODABLE_CHARACTER.search(line):
+        if "\0" in line or (not line.isascii() and _UNDECODABLE_CHARACTER.search(line)):
             raise TableError('the file is not UTF-8 text; save it as "CSV UTF-8"', line_number)
         if len(line) > MAX_LINE_LENGTH:
             raise TableError(f"the line is longer than {MAX_LINE_LENGTH:,} characters", line_number)

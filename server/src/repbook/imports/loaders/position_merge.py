@@ -6,9 +6,9 @@ compared as a whole instead, in any order.
 
 from collections import Counter, defaultdict
 from collections.abc import Iterable
-from dataclasses import dataclass
+from typing import NamedTuple
 
-from sqlalchemy import Table, column, delete, func, insert, select
+from sqlalchemy import Table, case, delete, func, insert, select, true
 
 from repbook.database import db
 from repbook.imports.report import FileReport
@@ -18,8 +18,7 @@ NUMBER_NAMES = ("quantity", "price", "market_value", "day_change", "cost_basis")
 VALUE_NAMES = ("description", *NUMBER_NAMES)
 
 
-@dataclass
-class StoredCounts:
+class StoredCounts(NamedTuple):
     """An account's stored rows: all, those whose symbol is staged, and those staged unchanged."""
 
     row_count: int = 0
@@ -64,28 +63,20 @@ def _compare_accounts(
 
 
 def _count_stored_rows(table: StagingTable, account_ids: list[int]) -> dict[int, StoredCounts]:
-    # Null if the symbol is not staged.
-    is_equal = (
-        select(func.max(table.has_same_values))
-        .where(table.has_same_key)
-        .correlate(table.stored)
-        .label("is_equal")
-    )
+    stored, staged = table.stored, table.staged
+    is_staged = staged.c.symbol.is_not(None)
+    # Distinct, because a stored row joins every staged lot of its symbol.
+    counts = [
+        func.count(case((condition, stored.c.row_index)).distinct())
+        for condition in (true(), is_staged, is_staged & table.has_same_values)
+    ]
     rows = db.session.execute(
-        select(table.stored.c.account_id, is_equal, func.count().label("row_count"))
-        .where(table.stored.c.account_id.in_(account_ids))
-        # By name, because MySQL allows one reference to a temporary table per statement.
-        .group_by(table.stored.c.account_id, column("is_equal"))
+        select(stored.c.account_id, *counts)
+        .outerjoin_from(stored, staged, table.has_same_key)
+        .where(stored.c.account_id.in_(account_ids))
+        .group_by(stored.c.account_id)
     )
-    counts_by_id: dict[int, StoredCounts] = defaultdict(StoredCounts)
-    for row in rows:
-        counts = counts_by_id[row.account_id]
-        counts.row_count += row.row_count
-        if row.is_equal is not None:
-            counts.symbol_match_count += row.row_count
-        if row.is_equal:
-            counts.exact_match_count += row.row_count
-    return counts_by_id
+    return defaultdict(StoredCounts, {row[0]: StoredCounts(*row[1:]) for row in rows})
 
 
 def _confirm_matches(table: StagingTable, account_ids: list[int]) -> set[int]:
