@@ -106,6 +106,15 @@ def test_indices_follow_the_setting(api, quote_feed, override_settings):
     assert (index["name"], index["quote"]["last"]) == ("Wide 900", "5000.00")
 
 
+def test_index_is_requested_as_the_setting_spells_it(api, quote_feed, override_settings):
+    override_settings(market_indices={"^wide": "Wide 900"})
+    quote_feed.set_response("/%5Ewide", {"last": 5000})
+
+    [quote] = api.get("/market/quotes?symbols=^WIDE").json["items"]
+
+    assert (quote["symbol"], quote["last"]) == ("^WIDE", "5000.00")
+
+
 @pytest.mark.usefixtures("quote_feed")
 def test_index_that_the_feed_lacks_has_a_null_quote(api, override_settings):
     override_settings(market_indices={"^TINY": "Tiny 20"})

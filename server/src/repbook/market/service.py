@@ -35,17 +35,22 @@ NEWS_ITEMS_ADAPTER = TypeAdapter(list[NewsItem])
 
 def list_quotes(symbols: Sequence[str]) -> QuoteList:
     feed = _build_quote_feed()
-    resources = [Resource(feed, symbol) for symbol in symbols] if feed else []
+    # Requests are in upper case, but a feed may know an index only as the settings spell it.
+    feed_symbols = {symbol.upper(): symbol for symbol in get_settings().market_indices}
+    resources = {
+        symbol: Resource(feed, feed_symbols.get(symbol, symbol)) for symbol in symbols if feed
+    }
     quotes = []
     unavailable_symbols = []
-    for resource, entry in zip(resources, _load_entries(resources), strict=True):
+    for symbol, entry in zip(resources, _load_entries(list(resources.values())), strict=True):
         if entry["value"] is not None:
             quote = Quote.model_validate_json(entry["value"])
+            quote.symbol = symbol
             if entry["has_failed"]:
                 quote.is_stale = True
             quotes.append(quote)
         elif entry["has_failed"]:
-            unavailable_symbols.append(resource.symbol)
+            unavailable_symbols.append(symbol)
     return QuoteList(
         items=quotes,
         unavailable_symbols=unavailable_symbols,
