@@ -41,9 +41,14 @@ function serializeOperation<Arguments extends unknown[], Result>(
   return (...parameters) => enqueueTask(() => operation(...parameters));
 }
 
+/** Names the advisor's encryption key in the secure store, and prefixes their drafts and images. */
+export function getDraftNamespace(advisorId: string): string {
+  return `deposit-drafts.v1.${advisorId}`;
+}
+
 export function createDraftStore(dependencies: Dependencies, advisorId: string): DraftStore {
   const { crashReporter, cryptography, fileStore, keyValueStore, secureStore } = dependencies;
-  const namespace = `deposit-drafts.v1.${advisorId}`;
+  const namespace = getDraftNamespace(advisorId);
   const getRecordKey = (draftId: string): string => `${namespace}.${draftId}`;
   const getImageDirectory = (draftId: string): string => `${namespace}/${draftId}`;
   let encryptionKey: string | undefined;

@@ -1,6 +1,7 @@
 import type { Schemas } from '@/api/types';
 import type { Dependencies } from '@/device/dependencies';
 
+import { getDraftNamespace } from './draft-store';
 import { createTaskQueue } from './task-queue';
 
 const DEVICE_ID_KEY = 'device-id.v1';
@@ -59,7 +60,7 @@ export function createSessionStorage(dependencies: Dependencies): SessionStorage
     await secureStore.removeItem(SESSION_KEY);
     for (const advisorId of await loadAdvisorIds()) {
       await biometrics.removeItem(getBiometricKey(advisorId));
-      await secureStore.removeItem(`deposit-drafts.v1.${advisorId}`);
+      await secureStore.removeItem(getDraftNamespace(advisorId));
     }
     await secureStore.removeItem(ADVISOR_IDS_KEY);
   }
