@@ -1,7 +1,7 @@
 import { buildSignInResult } from '@dev/fake-api/responses/auth';
 import { waitFor } from '@testing-library/react-native';
 import { api, createSignedInApplication, device } from '@tests/support/application';
-import { advanceWallClock } from '@tests/support/session';
+import { advanceWallClock } from '@tests/support/clock';
 
 import { createApplication } from '@/application';
 import { updateProfile } from '@/store/advisor-profile';

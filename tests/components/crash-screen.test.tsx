@@ -1,7 +1,8 @@
 import { advisor, buildSignInResult } from '@dev/fake-api/responses/auth';
 import { act, screen } from '@testing-library/react-native';
 import { api, device, launchSignedIn } from '@tests/support/application';
-import { pressButton, resumeAfter } from '@tests/support/session';
+import { resumeAfter } from '@tests/support/clock';
+import { pressButton } from '@tests/support/session';
 
 import { refreshProfile } from '@/store/advisor-profile';
 

@@ -4,7 +4,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
 import { api, device } from '@tests/support/application';
 import { launchHook, setConnected } from '@tests/support/queries';
-import { advanceWallClock, resumeAfter } from '@tests/support/session';
+import { advanceWallClock, resumeAfter } from '@tests/support/clock';
 
 import { useAccountSnapshot } from '@/queries/account-snapshots';
 import { useSyncStatus } from '@/queries/sync-status';

@@ -3,7 +3,7 @@ import { advisor } from '@dev/fake-api/responses/auth';
 import { act, waitFor } from '@testing-library/react-native';
 import { api, createSignedInApplication, device } from '@tests/support/application';
 import { launchHook, setConnected } from '@tests/support/queries';
-import { advanceWallClock, resumeAfter } from '@tests/support/session';
+import { advanceWallClock, resumeAfter } from '@tests/support/clock';
 
 import { useAccountSnapshot, useAccountSnapshots } from '@/queries/account-snapshots';
 import { useCachedQuery } from '@/queries/cached-query';

@@ -7,15 +7,8 @@ import {
   launchApp,
   launchSignedIn,
 } from '@tests/support/application';
-import {
-  advanceWallClock,
-  enterCode,
-  findHeading,
-  freezeWallClock,
-  pressButton,
-  resumeAfter,
-  submitCredentials,
-} from '@tests/support/session';
+import { advanceWallClock, freezeWallClock, resumeAfter } from '@tests/support/clock';
+import { enterCode, findHeading, pressButton, submitCredentials } from '@tests/support/session';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 

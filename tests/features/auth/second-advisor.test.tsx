@@ -1,12 +1,12 @@
 import { buildSignInResult } from '@dev/fake-api/responses/auth';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { api, createSignedInApplication, device, launchApp } from '@tests/support/application';
+import { resumeAfter } from '@tests/support/clock';
 import {
   confirmSignOut,
   enterCode,
   findHeading,
   pressButton,
-  resumeAfter,
   submitCredentials,
 } from '@tests/support/session';
 import { router } from 'expo-router';

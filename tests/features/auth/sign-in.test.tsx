@@ -1,13 +1,8 @@
 import { challenge } from '@dev/fake-api/responses/auth';
 import { screen } from '@testing-library/react-native';
 import { api, device, launchApp, launchSignedIn } from '@tests/support/application';
-import {
-  advanceWallClock,
-  enterCode,
-  findHeading,
-  pressButton,
-  submitCredentials,
-} from '@tests/support/session';
+import { advanceWallClock } from '@tests/support/clock';
+import { enterCode, findHeading, pressButton, submitCredentials } from '@tests/support/session';
 
 function readBodies(route) {
   return api.getRequests(route).map(({ body }) => JSON.parse(body));

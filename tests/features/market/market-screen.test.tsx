@@ -8,7 +8,8 @@ import { timeoutManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { api, device } from '@tests/support/application';
 import { findTextInRow, launchWithWatchlist } from '@tests/support/market';
-import { findHeading, pressButton, resumeAfter } from '@tests/support/session';
+import { resumeAfter } from '@tests/support/clock';
+import { findHeading, pressButton } from '@tests/support/session';
 
 import { lightPalette } from '@/theme/palettes';
 

@@ -1,13 +1,8 @@
 import { buildSignInResult } from '@dev/fake-api/responses/auth';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { api, device, launchApp, launchSignedIn } from '@tests/support/application';
-import {
-  confirmSignOut,
-  enterCode,
-  findHeading,
-  pressButton,
-  resumeAfter,
-} from '@tests/support/session';
+import { resumeAfter } from '@tests/support/clock';
+import { confirmSignOut, enterCode, findHeading, pressButton } from '@tests/support/session';
 
 const BIOMETRIC_SWITCH = /Unlock with Face ID/;
 
