@@ -70,7 +70,7 @@ class DepositAllocation(Base):
     deposit_id: Mapped[int] = mapped_column(ForeignKey("deposits.id"), primary_key=True)
     row_index: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
     # No foreign key: its shared lock would make a submission wait for a running import.
-    account_id: Mapped[int] = mapped_column(BigInteger)
+    account_id: Mapped[int] = mapped_column(BigInteger, index=True)
     amount: Mapped[MoneyColumn]
     contribution_type: Mapped[ContributionType | None]
     tax_year: Mapped[int | None]
