@@ -21,4 +21,6 @@ def begin_consistent_read() -> None:
     """Start a REPEATABLE READ transaction. It lasts until the audit event is committed."""
     # The isolation level cannot change within the transaction that authenticated the request.
     db.session.commit()
-    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    # One round trip, for one transaction. SQLAlchemy's `isolation_level` option takes four, and
+    # raises the driver's own exception if the connection is lost during them.
+    db.session.connection().exec_driver_sql("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ")

@@ -12,6 +12,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
+from repbook.database import db
 from repbook.extensions import limiter
 from repbook.key_verification import KeyMismatchError
 from repbook.schemas import ApiModel
@@ -102,7 +103,17 @@ def handle_unexpected_error(error: Exception) -> Response:
     return handle_api_error(ApiError(HTTPStatus.INTERNAL_SERVER_ERROR, "internal_error", message))
 
 
+def close_session(_error: BaseException | None) -> None:
+    """Keep a connection that is lost during the final rollback from replacing the response."""
+    try:
+        db.session.close()
+    except OperationalError as error:
+        logger.warning("database_unavailable", exc_info=error)
+
+
 def register_error_handlers(app: Flask) -> None:
+    """Call after `db.init_app`, so that `close_session` runs before the extension's teardown."""
+    app.teardown_appcontext(close_session)
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_exception)
     app.register_error_handler(RateLimitExceeded, handle_rate_limit)
