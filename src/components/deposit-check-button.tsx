@@ -6,7 +6,7 @@ import { radii, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/themes';
 
 import { Icon } from './ui/icon';
-import { Text } from './ui/text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './ui/text';
 import { Touchable } from './ui/touchable';
 
 /** The floating button that starts a deposit. Pair it with `hasFloatingButton` on the list. */
@@ -19,7 +19,7 @@ export function DepositCheckButton(): ReactElement {
       style={[styles.button, { backgroundColor: primary, boxShadow: `0 6px 16px ${shadow}` }]}
     >
       <Icon name="camera-outline" color="onPrimary" />
-      <Text variant="titleMedium" color="onPrimary" maxFontSizeMultiplier={1.4}>
+      <Text variant="titleMedium" color="onPrimary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         Deposit check
       </Text>
     </Touchable>

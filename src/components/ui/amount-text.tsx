@@ -12,6 +12,10 @@ import { MAX_FONT_SCALE, Text, type TextProps } from './text';
 
 /** The mean advance of a character in a formatted amount, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.58;
+/** A shorter amount has no thousands separator, so its characters are wider than the mean. */
+const MIN_CHARACTER_COUNT = '$1,000.00'.length;
+/** The characters of an amount that fit on one line of a row, at the regular text size. */
+const ROW_CHARACTER_COUNT = 26;
 
 export function getChangeColor(change: number | null): ColorRole {
   if (change === null || change === 0) return 'onSurfaceVariant';
@@ -31,6 +35,10 @@ interface AmountTextProps extends Omit<TextProps, 'children'> {
   isAlwaysVisible?: boolean;
 }
 
+function formatAmount({ cents, isChange }: AmountTextProps): string {
+  return cents === null ? UNKNOWN_VALUE : formatCents(cents, { isSigned: isChange });
+}
+
 export function AmountText({
   cents,
   isChange = false,
@@ -38,10 +46,17 @@ export function AmountText({
   ...props
 }: AmountTextProps): ReactElement {
   const maskAmount = useAmountMask();
-  const text = cents === null ? UNKNOWN_VALUE : formatCents(cents, { isSigned: isChange });
+  const text = formatAmount({ cents, isChange });
+  const visibleText = isAlwaysVisible ? text : maskAmount(text);
+  // A long amount grows less, because it would otherwise wrap between its digits.
+  const maxFontScale = Math.min(MAX_FONT_SCALE, ROW_CHARACTER_COUNT / visibleText.length);
   return (
-    <FigureText color={isChange ? getChangeColor(cents) : 'onSurface'} {...props}>
-      {isAlwaysVisible ? text : maskAmount(text)}
+    <FigureText
+      color={isChange ? getChangeColor(cents) : 'onSurface'}
+      maxFontSizeMultiplier={maxFontScale}
+      {...props}
+    >
+      {visibleText}
     </FigureText>
   );
 }
@@ -50,7 +65,7 @@ export function AmountText({
 export function MainAmountText(props: AmountTextProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const availableWidth = Math.min(width, sizes.maxContentWidth) - 2 * (sizes.gutter + spacing.lg);
-  const characterCount = props.cents === null ? 1 : formatCents(props.cents).length;
+  const characterCount = Math.max(MIN_CHARACTER_COUNT, formatAmount(props).length);
   const fittingScale =
     availableWidth / (characterCount * CHARACTER_WIDTH_RATIO * fonts.displaySmall.fontSize);
   const scale = Math.min(fontScale, MAX_FONT_SCALE, fittingScale);

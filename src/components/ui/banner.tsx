@@ -9,6 +9,7 @@ import { LinkButton } from './buttons';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
+import { useIsSingleColumn } from './use-is-single-column';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -33,24 +34,37 @@ interface BannerProps {
 
 export function Banner({ tone, icon, title, message, action }: BannerProps): ReactElement {
   const { foreground, background } = tones[tone];
+  const isSingleColumn = useIsSingleColumn();
   const isError = tone === 'error';
   useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <View style={[styles.banner, { backgroundColor: useColors()[background] }]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={foreground} />
-      <View accessible role={isError ? 'alert' : 'status'} style={styles.text}>
-        {title ? (
-          <Text variant="titleSmall" color={foreground}>
-            {title}
-          </Text>
-        ) : null}
-        {message ? (
-          <Text variant={title ? 'bodySmall' : 'bodyMedium'} color={foreground}>
-            {message}
-          </Text>
-        ) : null}
+      <View style={[styles.fill, !isSingleColumn && styles.twoColumnBody]}>
+        <View
+          accessible
+          role={isError ? 'alert' : 'status'}
+          style={[styles.text, !isSingleColumn && styles.fill]}
+        >
+          {title ? (
+            <Text variant="titleSmall" color={foreground}>
+              {title}
+            </Text>
+          ) : null}
+          {message ? (
+            <Text variant={title ? 'bodySmall' : 'bodyMedium'} color={foreground}>
+              {message}
+            </Text>
+          ) : null}
+        </View>
+        {action && (
+          <LinkButton
+            {...action}
+            color={foreground}
+            style={isSingleColumn && styles.stackedAction}
+          />
+        )}
       </View>
-      {action && <LinkButton {...action} color={foreground} />}
     </View>
   );
 }
@@ -63,5 +77,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
-  text: { flex: 1, paddingVertical: 10 },
+  fill: { flex: 1 },
+  twoColumnBody: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { paddingVertical: 10 },
+  stackedAction: { alignItems: 'flex-start', marginTop: -spacing.sm },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '@/theme/metrics';
 
 import { Text, type TextProps } from './text';
+import { useIsSingleColumn } from './use-is-single-column';
 
 /** The small capitals above a figure or a day's rows. */
 export function Overline({ style, ...props }: TextProps): ReactElement {
@@ -35,10 +36,11 @@ interface SectionProps {
 
 /** A titled part of a screen. Without children it is the heading alone, for a list header. */
 export function Section({ title, accessory, children }: SectionProps): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
   return (
     <View>
-      <View style={styles.sectionHeading}>
-        <Text role="heading" variant="titleLarge" style={styles.sectionTitle}>
+      <View style={[styles.sectionHeading, isSingleColumn && styles.wrappingHeading]}>
+        <Text role="heading" variant="titleLarge" style={!isSingleColumn && styles.sectionTitle}>
           {title}
         </Text>
         {accessory}
@@ -54,8 +56,13 @@ const styles = StyleSheet.create({
   sectionHeading: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     minHeight: sizes.touchTarget,
+  },
+  wrappingHeading: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingVertical: spacing.xs,
   },
   sectionTitle: { flex: 1 },
 });

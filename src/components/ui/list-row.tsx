@@ -7,6 +7,7 @@ import { Icon } from './icon';
 import { SecondaryText, Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 import { useIsSingleColumn } from './use-is-single-column';
+import { useMaxLineCount } from './use-max-line-count';
 
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -17,7 +18,10 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
   badge?: ReactNode;
   /** Further lines under the subtitle. */
   children?: ReactNode;
+  /** A decorative icon, which is omitted when text is large. */
   leading?: ReactNode;
+  /** Keeps `leading` when text is large, for a checkbox. */
+  isLeadingRequired?: boolean;
   /** Right-aligned figures, which move under the title when text is large. */
   values?: ReactNode;
   /** A control that always stays at the end of the row. */
@@ -32,27 +36,32 @@ export function ListRow({
   badge,
   children,
   leading,
+  isLeadingRequired = false,
   values,
   trailing,
   hasChevron = false,
   ...touchableProps
 }: ListRowProps): ReactElement {
   const isSingleColumn = useIsSingleColumn();
+  const titleLineCount = useMaxLineCount(maxTitleLines);
+  const subtitleLineCount = useMaxLineCount(2);
   const content = (
     <>
-      {leading}
+      {(!isSingleColumn || isLeadingRequired) && leading}
       <View style={[styles.body, !isSingleColumn && styles.twoColumnBody]}>
         <View style={[styles.lines, !isSingleColumn && styles.titleColumn]}>
           <Text
             variant="titleMedium"
             color={touchableProps.disabled ? 'onSurfaceVariant' : 'onSurface'}
-            numberOfLines={maxTitleLines}
+            numberOfLines={titleLineCount}
           >
             {title}
           </Text>
           {subtitle || badge ? (
             <View style={styles.subtitleLine}>
-              {subtitle ? <SecondaryText numberOfLines={2}>{subtitle}</SecondaryText> : null}
+              {subtitle ? (
+                <SecondaryText numberOfLines={subtitleLineCount}>{subtitle}</SecondaryText>
+              ) : null}
               {badge}
             </View>
           ) : null}

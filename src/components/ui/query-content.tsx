@@ -8,6 +8,7 @@ import { sizes, spacing } from '@/theme/metrics';
 import { Banner } from './banner';
 import { EmptyState } from './empty-state';
 import { ScreenScrollView } from './screen-scroll-view';
+import { CompactTextProvider } from './text';
 
 type FailedQuery = Pick<DataQuery<unknown>, 'error' | 'refetch'>;
 
@@ -50,11 +51,13 @@ export function RefreshErrorBanner({
   if (query.error === null || hasErrorCode(query.error, 'unreachable')) return null;
   return (
     <View style={styles.banner}>
-      <Banner
-        tone="error"
-        message={message}
-        action={{ label: 'Try again', onPress: () => void query.refetch() }}
-      />
+      <CompactTextProvider>
+        <Banner
+          tone="error"
+          message={message}
+          action={{ label: 'Try again', onPress: () => void query.refetch() }}
+        />
+      </CompactTextProvider>
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { useColors } from '@/theme/themes';
 import { Banner } from './banner';
 import { BottomInsetContext } from './bottom-inset-context';
 import { HeaderButton } from './buttons';
-import { Text } from './text';
+import { CompactTextProvider, Text } from './text';
 
 interface ScreenLayoutProps {
   /** Without a title the screen has no header, only the notice. */
@@ -57,38 +57,41 @@ export function ScreenLayout({
   return (
     <View style={[styles.fill, frameStyle]}>
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        <View style={styles.top}>
-          {title !== undefined && (
-            <View style={styles.header}>
-              {!isTab && <BackButton onBack={onBack} />}
-              <Text
-                role="heading"
-                variant={isTab ? 'headlineSmall' : 'titleLarge'}
-                align={isTab ? undefined : 'center'}
-                numberOfLines={2}
-                maxFontSizeMultiplier={1.4}
-                style={styles.fill}
-              >
-                {title}
-              </Text>
-              <View style={styles.accessory}>{headerAccessory}</View>
-            </View>
-          )}
-          <Text
-            variant="notice"
-            color="onSurfaceVariant"
-            align={isTab ? undefined : 'center'}
-            maxFontSizeMultiplier={1.4}
-          >
-            {/* The notice wraps between its sentences. */}
-            For professional use only. Not&nbsp;investment,&nbsp;legal&nbsp;or&nbsp;tax&nbsp;advice.
-          </Text>
-          {isOffline && <Banner tone="neutral" icon="cloud-off-outline" message={offlineMessage} />}
-        </View>
+        <CompactTextProvider>
+          <View style={styles.top}>
+            {title !== undefined && (
+              <View style={styles.header}>
+                {!isTab && <BackButton onBack={onBack} />}
+                <Text
+                  role="heading"
+                  variant={isTab ? 'headlineSmall' : 'titleLarge'}
+                  align={isTab ? undefined : 'center'}
+                  numberOfLines={2}
+                  style={styles.fill}
+                >
+                  {title}
+                </Text>
+                <View style={styles.accessory}>{headerAccessory}</View>
+              </View>
+            )}
+            <Text variant="notice" color="onSurfaceVariant" align={isTab ? undefined : 'center'}>
+              {/* The notice wraps between its sentences. */}
+              For professional use only.
+              Not&nbsp;investment,&nbsp;legal&nbsp;or&nbsp;tax&nbsp;advice.
+            </Text>
+            {isOffline && (
+              <Banner tone="neutral" icon="cloud-off-outline" message={offlineMessage} />
+            )}
+          </View>
+        </CompactTextProvider>
         <View style={[styles.fill, { paddingBottom: bodyInset }]}>
           <BottomInsetContext value={bodyInset}>{children}</BottomInsetContext>
         </View>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={styles.footer}>
+            <CompactTextProvider>{footer}</CompactTextProvider>
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

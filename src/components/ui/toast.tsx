@@ -6,6 +6,7 @@ import { radii, sizes } from '@/theme/metrics';
 
 import type { Action } from './banner';
 import { BottomInsetContext } from './bottom-inset-context';
+import { MAX_COMPACT_FONT_SCALE } from './text';
 import { useAnnouncement } from './use-announcement';
 
 interface ToastProps {
@@ -21,7 +22,8 @@ export function Toast({ message, action, onDismiss }: ToastProps): ReactElement 
     <Snackbar
       visible
       elevation={0}
-      action={action}
+      action={action && { ...action, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE }}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       onDismiss={onDismiss}
       // Snackbar would add the safe area even above a footer or the tab bar.
       wrapperStyle={{ paddingBottom: use(BottomInsetContext) }}

@@ -10,8 +10,9 @@ import { Banner } from '@/components/ui/banner';
 import { ActionButton } from '@/components/ui/buttons';
 import { ScreenLayout } from '@/components/ui/screen-layout';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
-import { SecondaryText, Text } from '@/components/ui/text';
+import { MAX_COMPACT_FONT_SCALE, SecondaryText, Text } from '@/components/ui/text';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
+import { useIsSingleColumn } from '@/components/ui/use-is-single-column';
 import { createFormResolver } from '@/domain/form-resolver';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectIsUnlockable } from '@/store/session';
@@ -126,17 +127,21 @@ export function SignInScreen(): ReactElement {
 }
 
 function Introduction(): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
   return (
     <>
       <View style={styles.spacer} />
       <BrandMark size={56} />
       <View style={styles.introduction}>
-        <Text role="heading" variant="displaySmall">
+        <Text role="heading" variant="displaySmall" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           Repbook
         </Text>
-        <Text variant="bodyLarge" color="onSurfaceVariant">
-          Your clients, accounts and deposits.{'\n'}Sign in with your firm user ID.
-        </Text>
+        {/* In large text, this would push a sign-in error off the screen. */}
+        {!isSingleColumn && (
+          <Text variant="bodyLarge" color="onSurfaceVariant">
+            Your clients, accounts and deposits.{'\n'}Sign in with your firm user ID.
+          </Text>
+        )}
       </View>
     </>
   );

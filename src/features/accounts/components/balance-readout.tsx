@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { SecondaryText, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useIsSingleColumn } from '@/components/ui/use-is-single-column';
+import { useMaxLineCount } from '@/components/ui/use-max-line-count';
 import { computeChange, type BalanceSeries } from '@/domain/balance-chart';
 import { formatAsOf, formatDate } from '@/domain/dates';
 import { parseCents } from '@/domain/money';
@@ -33,6 +34,7 @@ export function BalanceReadout({
   onExplain,
 }: BalanceReadoutProps): ReactElement {
   const isSingleColumn = useIsSingleColumn();
+  const maxLineCount = useMaxLineCount(1);
   const [idleHeight, setIdleHeight] = useState<number>();
   const index = useScrubbedIndex(scrubIndex);
   const point = index === null ? undefined : series.points[index];
@@ -45,7 +47,7 @@ export function BalanceReadout({
     >
       <View accessible testID="balance-readout">
         <View style={!isSingleColumn && styles.row}>
-          <Overline numberOfLines={1} style={!isSingleColumn && styles.fill}>
+          <Overline numberOfLines={maxLineCount} style={!isSingleColumn && styles.fill}>
             {clientName}
           </Overline>
           <Text

@@ -6,6 +6,7 @@ import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { ActionButton } from '@/components/ui/buttons';
 import { ListGroup } from '@/components/ui/list-group';
 import { Text } from '@/components/ui/text';
+import { useIsSingleColumn } from '@/components/ui/use-is-single-column';
 import { computeChange, type BalanceSeries } from '@/domain/balance-chart';
 import { formatDate } from '@/domain/dates';
 import { spacing } from '@/theme/metrics';
@@ -60,10 +61,11 @@ function Explanation({
   definition,
   unknownReason,
 }: ExplanationProps): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
   return (
     <View accessible style={styles.explanation}>
-      <View style={styles.titleRow}>
-        <Text variant="titleMedium" style={styles.title}>
+      <View style={!isSingleColumn && styles.titleRow}>
+        <Text variant="titleMedium" style={!isSingleColumn && styles.title}>
           {title}
         </Text>
         <PercentChangeText variant="titleMedium" percent={percent} />

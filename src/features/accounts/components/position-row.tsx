@@ -7,6 +7,7 @@ import { AmountText, FigureText } from '@/components/ui/amount-text';
 import { SecondaryText, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useIsSingleColumn } from '@/components/ui/use-is-single-column';
+import { useMaxLineCount } from '@/components/ui/use-max-line-count';
 import { parseOptionalCents } from '@/domain/money';
 import { formatAccountShare, hasPriceMultiplier, isShort } from '@/domain/positions';
 import { spacing } from '@/theme/metrics';
@@ -26,6 +27,7 @@ export function PositionRow({ position, balance }: PositionRowProps): ReactEleme
   const isValueTheProduct =
     position.quantity !== null && position.price !== null && !hasPriceMultiplier(position);
   const isSingleColumn = useIsSingleColumn();
+  const maxLineCount = useMaxLineCount(2);
   const lineStyle = !isSingleColumn && styles.line;
   const labelStyle = !isSingleColumn && styles.label;
 
@@ -45,7 +47,7 @@ export function PositionRow({ position, balance }: PositionRowProps): ReactEleme
         <AmountText cents={parseOptionalCents(position.marketValue)} />
       </View>
       <View style={lineStyle}>
-        <SecondaryText numberOfLines={2} style={labelStyle}>
+        <SecondaryText numberOfLines={maxLineCount} style={labelStyle}>
           {position.description}
         </SecondaryText>
         <AmountText variant="bodySmall" isChange cents={parseOptionalCents(position.dayChange)} />

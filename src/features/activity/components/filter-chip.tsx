@@ -31,7 +31,12 @@ export function FilterChip({ label, value, icon, onPress }: FilterChipProps): Re
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  touchTarget: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

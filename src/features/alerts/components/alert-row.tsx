@@ -11,6 +11,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { SecondaryText, Text } from '@/components/ui/text';
 import { useIsNarrowWindow } from '@/components/ui/use-is-narrow-window';
+import { useMaxLineCount } from '@/components/ui/use-max-line-count';
 import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/themes';
 
@@ -27,6 +28,7 @@ interface AlertRowProps {
 export function AlertRow({ item, onDismiss }: AlertRowProps): ReactElement {
   const router = useRouter();
   const isNarrow = useIsNarrowWindow();
+  const maxLineCount = useMaxLineCount(2);
   const { primary, surface } = useColors();
   const { gesture, rowStyle, backdropStyle, isOffsetZero } = useDismissGesture(onDismiss);
   const maskFreeText = useFreeTextMask();
@@ -67,10 +69,10 @@ export function AlertRow({ item, onDismiss }: AlertRowProps): ReactElement {
             onAccessibilityAction={onDismiss}
             onPress={openAlert}
           >
-            <Text variant="labelMedium" numberOfLines={2}>
+            <Text variant="labelMedium" numberOfLines={maxLineCount}>
               {item.clientName}
             </Text>
-            <SecondaryText numberOfLines={2}>{details.join(' · ')}</SecondaryText>
+            <SecondaryText numberOfLines={maxLineCount}>{details.join(' · ')}</SecondaryText>
           </ListRow>
         </Animated.View>
       </GestureDetector>

@@ -7,7 +7,7 @@ import { Banner } from '@/components/ui/banner';
 import { ActionButton, LinkButton } from '@/components/ui/buttons';
 import { ScreenLayout } from '@/components/ui/screen-layout';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
-import { Text } from '@/components/ui/text';
+import { CompactTextProvider, Text } from '@/components/ui/text';
 import { CODE_LENGTH, formatCountdown } from '@/domain/verification-code';
 import { useAppDispatch } from '@/store/hooks';
 import type { PendingChallenge } from '@/store/session';
@@ -60,16 +60,19 @@ export function CodeForm({ challenge, onSubmit }: CodeFormProps): ReactElement {
   return (
     <ScreenLayout title="Verify it’s you">
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <View style={styles.introduction}>
-          <Text role="heading" variant="headlineSmall">
-            Enter your 6-digit code
-          </Text>
-          <Text variant="bodyLarge" color="onSurfaceVariant">
-            {isSms
-              ? `We sent a text to the number ending in ${challenge.phoneLast4}.`
-              : 'Open your authenticator app to find it.'}
-          </Text>
-        </View>
+        {/* The keyboard opens with the screen, and the input must stay above it. */}
+        <CompactTextProvider>
+          <View style={styles.introduction}>
+            <Text role="heading" variant="headlineSmall">
+              Enter your 6-digit code
+            </Text>
+            <Text variant="bodyLarge" color="onSurfaceVariant">
+              {isSms
+                ? `We sent a text to the number ending in ${challenge.phoneLast4}.`
+                : 'Open your authenticator app to find it.'}
+            </Text>
+          </View>
+        </CompactTextProvider>
         <CodeInput
           code={code}
           isInvalid={code === '' && hasErrorCode(error, 'invalid_code')}

@@ -5,6 +5,7 @@ import type { Schemas } from '@/api/types';
 import { ListCell } from '@/components/ui/list-group';
 import { ScreenList } from '@/components/ui/screen-scroll-view';
 import { Text } from '@/components/ui/text';
+import { useIsSingleColumn } from '@/components/ui/use-is-single-column';
 import { combineHoldings } from '@/domain/combined-holdings';
 import type { DataQuery } from '@/queries/data-query';
 import { spacing } from '@/theme/metrics';
@@ -17,6 +18,7 @@ import { ValuationSummary } from './valuation-summary';
 
 /** The header can truncate a longer name, so the body repeats it in full. */
 const MAX_HEADER_NAME_LENGTH = 44;
+const MAX_LARGE_HEADER_NAME_LENGTH = 24;
 
 interface ClientOverviewProps {
   client: Schemas['Client'];
@@ -32,12 +34,13 @@ export function ClientOverview({
 }: ClientOverviewProps): ReactElement {
   const { data: snapshots, error, refetch } = snapshotsQuery;
   const holdings = useMemo(() => snapshots && combineHoldings(snapshots), [snapshots]);
+  const maxNameLength = useIsSingleColumn() ? MAX_LARGE_HEADER_NAME_LENGTH : MAX_HEADER_NAME_LENGTH;
   const positions = holdings?.positions ?? [];
 
   const header = (
     <>
       <View style={styles.contact}>
-        {client.fullName.length > MAX_HEADER_NAME_LENGTH && (
+        {client.fullName.length > maxNameLength && (
           <Text aria-hidden variant="titleMedium" align="center">
             {client.fullName}
           </Text>

@@ -9,6 +9,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SecondaryText } from '@/components/ui/text';
 import { useIsNarrowWindow } from '@/components/ui/use-is-narrow-window';
+import { useMaxLineCount } from '@/components/ui/use-max-line-count';
 import type { CombinedHoldings, CombinedPosition } from '@/domain/combined-holdings';
 import type { Cents } from '@/domain/money';
 import { computePercent, formatCount, formatPercent } from '@/domain/numbers';
@@ -19,7 +20,7 @@ export function PositionsHeading({ positionCount }: { positionCount: number }): 
   return (
     <View style={styles.heading}>
       <GroupHeading title={formatCount(positionCount, 'position')} />
-      <Overline>Value · Unrealized gain</Overline>
+      <Overline style={styles.columnLabel}>Value · Unrealized gain</Overline>
     </View>
   );
 }
@@ -36,6 +37,7 @@ export function CombinedPositionRow({
   const router = useRouter();
   const separator = useIsNarrowWindow() ? '\n' : ' · ';
   const maskAmount = useAmountMask();
+  const maxLineCount = useMaxLineCount(1);
   const { symbol, description, quantity, accountCount, marketValue, unrealizedGain } = position;
   const details = [
     quantity !== null && maskAmount(formatHeldQuantity(quantity, symbol)),
@@ -54,7 +56,9 @@ export function CombinedPositionRow({
       }
       onPress={isTickerSymbol(symbol) ? openQuote : undefined}
     >
-      {description ? <SecondaryText numberOfLines={1}>{description}</SecondaryText> : null}
+      {description ? (
+        <SecondaryText numberOfLines={maxLineCount}>{description}</SecondaryText>
+      ) : null}
       {details.length > 0 && <SecondaryText>{details.join(separator)}</SecondaryText>}
     </ListRow>
   );
@@ -105,5 +109,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  columnLabel: { paddingBottom: spacing.sm },
   balances: { paddingTop: spacing.md },
 });

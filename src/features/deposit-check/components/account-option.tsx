@@ -39,6 +39,7 @@ export function AccountOption({
           color={isSelected ? 'primary' : 'onSurfaceVariant'}
         />
       }
+      isLeadingRequired
       title={formatAccountName(account)}
       values={isRestricted(account) && <RestrictionBadge type={account.restriction.type} />}
     >

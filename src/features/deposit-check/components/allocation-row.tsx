@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { MAX_FONT_SCALE, SecondaryText, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useIsSingleColumn } from '@/components/ui/use-is-single-column';
+import { useMaxLineCount } from '@/components/ui/use-max-line-count';
 import { formatAccountName } from '@/domain/accounts';
 import type { DraftAllocation } from '@/domain/deposit-draft';
 import { isRetirementAccount } from '@/domain/deposit-rules';
@@ -46,6 +47,7 @@ export function AllocationRow({
   const colors = useColors();
   const maskFreeText = useFreeTextMask();
   const isSingleColumn = useIsSingleColumn();
+  const maxLineCount = useMaxLineCount(2);
   const inputWidth = computeInputWidth(allocation.amountText, useWindowDimensions().fontScale);
   const [isFocused, setIsFocused] = useState(false);
   const accountName = formatAccountName(allocation);
@@ -59,7 +61,7 @@ export function AllocationRow({
         <View style={[styles.fields, !isSingleColumn && styles.line]}>
           <View style={!isSingleColumn && styles.names}>
             <Text variant="titleMedium">{accountName}</Text>
-            <SecondaryText numberOfLines={2}>{allocation.clientName}</SecondaryText>
+            <SecondaryText numberOfLines={maxLineCount}>{allocation.clientName}</SecondaryText>
           </View>
           <AmountInput
             aria-label={`Amount for ${accountName}`}

@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     marginVertical: -10,
+    paddingVertical: 10,
   },
   chip: {
     flexDirection: 'row',

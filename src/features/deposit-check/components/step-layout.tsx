@@ -34,7 +34,7 @@ export function StepLayout({ stepNumber, ...props }: StepLayoutProps): ReactElem
   useAnnouncement(`${props.title}, step ${progress}`);
   return (
     <ScreenLayout
-      headerAccessory={<SecondaryText maxFontSizeMultiplier={1.4}>{progress}</SecondaryText>}
+      headerAccessory={<SecondaryText>{progress}</SecondaryText>}
       dataUpdatedAt={dataUpdatedAt}
       {...props}
     />

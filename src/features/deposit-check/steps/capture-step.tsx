@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
+import { CompactTextProvider } from '@/components/ui/text';
 import { useDependencies } from '@/device/dependencies';
 import { CHECK_SIDE_LABELS, type CheckSide } from '@/domain/deposit-draft';
 import { spacing } from '@/theme/metrics';
@@ -44,17 +45,19 @@ export function CaptureStep({ side, editor, onBack, onSaved }: CaptureStepProps)
       >
         {/* It scrolls only when large text leaves the photo too little room. */}
         <ScreenScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          {capturedPhoto ? (
-            <CropPanel
-              side={side}
-              capturedPhoto={capturedPhoto}
-              editor={editor}
-              onRetake={retakePhoto}
-              onSaved={onSaved}
-            />
-          ) : (
-            <CameraPanel side={side} onCapture={setCapturedPhoto} />
-          )}
+          <CompactTextProvider>
+            {capturedPhoto ? (
+              <CropPanel
+                side={side}
+                capturedPhoto={capturedPhoto}
+                editor={editor}
+                onRetake={retakePhoto}
+                onSaved={onSaved}
+              />
+            ) : (
+              <CameraPanel side={side} onCapture={setCapturedPhoto} />
+            )}
+          </CompactTextProvider>
         </ScreenScrollView>
       </StepLayout>
     </ThemeProvider>

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
+import { useIsSingleColumn } from '@/components/ui/use-is-single-column';
 import { radii, spacing } from '@/theme/metrics';
 
 interface SectionNoticeProps {
@@ -16,10 +17,11 @@ interface SectionNoticeProps {
 
 /** Replaces one section's content while the rest of the screen stays usable. */
 export function SectionNotice({ icon, message, onRetry }: SectionNoticeProps): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
   return (
-    <Card style={styles.card}>
-      <IconTile icon={icon} />
-      <Text color="onSurfaceVariant" style={styles.message}>
+    <Card style={[styles.card, !isSingleColumn && styles.row]}>
+      {!isSingleColumn && <IconTile icon={icon} />}
+      <Text color="onSurfaceVariant" style={!isSingleColumn && styles.message}>
         {message}
       </Text>
       {onRetry && <LinkButton label="Try again" onPress={() => void onRetry()} />}
@@ -36,12 +38,7 @@ export function QuotesNotConfiguredNotice(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.list,
-  },
+  card: { alignItems: 'flex-start', padding: spacing.md, borderRadius: radii.list },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   message: { flex: 1 },
 });

@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.sm,
     minHeight: sizes.touchTarget,
     marginTop: spacing.sm,
   },

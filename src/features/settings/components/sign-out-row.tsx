@@ -5,17 +5,19 @@ import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsSingleColumn } from '@/components/ui/use-is-single-column';
 import { useAppDispatch } from '@/store/hooks';
 import { endSession } from '@/store/session-lifecycle';
 import { spacing } from '@/theme/metrics';
 
 export function SignOutRow(): ReactElement {
   const dispatch = useAppDispatch();
+  const isSingleColumn = useIsSingleColumn();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <Touchable aria-label="Sign out" onPress={() => setIsConfirming(true)} style={styles.row}>
-        <IconTile icon="logout" tone="error" />
+        {!isSingleColumn && <IconTile icon="logout" tone="error" />}
         <Text variant="titleMedium" color="loss">
           Sign out
         </Text>
