@@ -22,9 +22,11 @@ const CHECKBOX_GLYPH = String.fromCodePoint(
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 const ROW_STYLE = { flexDirection: 'row' } as const;
 
-beforeEach(() => {
-  Dimensions.set({ window: { width: 360, height: 640, scale: 2, fontScale: 2 } });
-});
+function setFontScale(fontScale) {
+  Dimensions.set({ window: { width: 360, height: 640, scale: 2, fontScale } });
+}
+
+beforeEach(() => setFontScale(2));
 
 describe('layout', () => {
   test('a banner’s action is below its message', async () => {
@@ -96,6 +98,15 @@ describe('rows', () => {
 
     const row = await screen.findByRole('checkbox', { name: /4821/ });
     expect(within(row).getByText(CHECKBOX_GLYPH, INCLUDE_HIDDEN)).toBeOnTheScreen();
+  });
+
+  test('a title’s minimum width beside the figures grows with the text', async () => {
+    setFontScale(1.2);
+    await launchSignedIn('/');
+
+    expect((await screen.findByText('Margaret Alvarez')).parent).toHaveStyle({
+      flexBasis: 88 * 1.2,
+    });
   });
 
   test('a title has twice as many lines', async () => {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '@/theme/metrics';
 
@@ -8,6 +8,9 @@ import { SecondaryText, Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 import { useIsSingleColumn } from './use-is-single-column';
 import { useMaxLineCount } from './use-max-line-count';
+
+/** At the regular text size, figures that would leave the title less width wrap below it. */
+const MIN_TITLE_WIDTH = 88;
 
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -43,13 +46,15 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactElement {
   const isSingleColumn = useIsSingleColumn();
+  const { fontScale } = useWindowDimensions();
+  const titleColumnStyle = [styles.titleColumn, { flexBasis: MIN_TITLE_WIDTH * fontScale }];
   const titleLineCount = useMaxLineCount(maxTitleLines);
   const subtitleLineCount = useMaxLineCount(2);
   const content = (
     <>
       {(!isSingleColumn || isLeadingRequired) && leading}
       <View style={[styles.body, !isSingleColumn && styles.twoColumnBody]}>
-        <View style={[styles.lines, !isSingleColumn && styles.titleColumn]}>
+        <View style={[styles.lines, !isSingleColumn && titleColumnStyle]}>
           <Text
             variant="titleMedium"
             color={touchableProps.disabled ? 'onSurfaceVariant' : 'onSurface'}
@@ -126,8 +131,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   lines: { gap: 2 },
-  // Figures that would leave the title less than this basis wrap below it.
-  titleColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
+  titleColumn: { flexGrow: 1, flexShrink: 1 },
   alignStart: { alignItems: 'flex-start' },
   alignEnd: { alignItems: 'flex-end' },
   subtitleLine: {
