@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Overline } from '@/components/ui/headings';
-import { SecondaryText } from '@/components/ui/text';
+import { MAX_COMPACT_FONT_SCALE, SecondaryText } from '@/components/ui/text';
 import { formatCents, type Cents } from '@/domain/money';
 import { fonts } from '@/theme/fonts';
 import { useColors } from '@/theme/themes';
@@ -47,7 +47,8 @@ export function CheckAmountCard({
       {errorMessage ? (
         <FieldError message={errorMessage} align="center" />
       ) : (
-        <SecondaryText align="center">
+        // A second line would move the form under the advisor's finger when the draft is saved.
+        <SecondaryText align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {`Up to ${formatCents(depositLimit)}${isDraftSaved ? ' · Draft saved' : ''}`}
         </SecondaryText>
       )}

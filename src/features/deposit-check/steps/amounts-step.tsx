@@ -8,7 +8,7 @@ import { Section } from '@/components/ui/headings';
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
-import { Text } from '@/components/ui/text';
+import { CompactTextProvider, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useDependencies } from '@/device/dependencies';
 import { addAllocation, removeAllocation, setCheckAmount } from '@/domain/deposit-allocations';
@@ -103,7 +103,14 @@ export function AmountsStep({
             autoFocus={draft.checkAmountText === '' && initialAccountSearch === undefined}
             onChangeText={(text) => setAmounts(setCheckAmount(draft, text))}
           />
-          <Section title="Deposit to" accessory={<UnallocatedAmount amounts={draft} />}>
+          <Section
+            title="Deposit to"
+            accessory={
+              <CompactTextProvider>
+                <UnallocatedAmount amounts={draft} />
+              </CompactTextProvider>
+            }
+          >
             <ListGroup>
               {draft.allocations.map((allocation, index) => (
                 <AllocationRow
